@@ -1,11 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro would otherwise watch the server's virtual environment and photo storage.
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+const escapedDirectory = serverDirectory.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: new RegExp(`^${escapedDirectory}`) },
+});
