@@ -22,6 +22,15 @@ export interface Palette {
   warningTint: string;
   danger: string;
   dangerTint: string;
+  /** A translucent fill for a control or a caption on top of a photo. */
+  overlay: string;
+  onOverlay: string;
+  discCheckedIn: string;
+  mapStreet: string;
+  mapBlock: string;
+  artBack: string;
+  artFront: string;
+  artDetail: string;
 }
 
 export const darkPalette: Palette = {
@@ -48,6 +57,14 @@ export const darkPalette: Palette = {
   warningTint: '#33250A',
   danger: '#FF8080',
   dangerTint: '#382424',
+  overlay: '#000000B3',
+  onOverlay: '#FFFFFF',
+  discCheckedIn: '#E8E8E8',
+  mapStreet: '#121412',
+  mapBlock: '#1C201C',
+  artBack: '#363636',
+  artFront: '#4A4A4A',
+  artDetail: '#7A7A7A',
 };
 
 export const lightPalette: Palette = {
@@ -74,4 +91,12 @@ export const lightPalette: Palette = {
   warningTint: '#F8EEDD',
   danger: '#B71C1C',
   dangerTint: '#F9E6E6',
+  overlay: '#000000B3',
+  onOverlay: '#FFFFFF',
+  discCheckedIn: '#D0D0D0',
+  mapStreet: '#FAFBFA',
+  mapBlock: '#EAEEEA',
+  artBack: '#E0E0E0',
+  artFront: '#C9C9C9',
+  artDetail: '#FFFFFF',
 };

@@ -19,3 +19,11 @@ export const ThemeContext = createContext(darkTheme);
 export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
+
+/** The colour of a tone in a bar, a stripe or a chart, where it carries no text. */
+export const TONE_FILLS = {
+  neutral: 'outline',
+  success: 'accent',
+  warning: 'warningFill',
+  danger: 'danger',
+} as const satisfies Record<Tone, ColorName>;

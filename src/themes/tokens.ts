@@ -10,9 +10,19 @@ export const spacing = {
   xxxl: 32,
 } as const;
 
+export type SpacingName = keyof typeof spacing;
+
 export const radii = { chip: 4, card: 10, sheet: 20, pill: 999 } as const;
 
-export const sizes = { control: 56, touchTarget: 44, icon: 22 } as const;
+export const sizes = {
+  control: 56,
+  touchTarget: 44,
+  icon: 22,
+  /** How far the In / Out disc rises above the tab bar. */
+  discOverhang: 36,
+} as const;
+
+export const durationsMs = { short: 160, medium: 240 } as const;
 
 export const fontFamilies = {
   regular: 'NotoSans-Regular',
@@ -30,8 +40,10 @@ export const typography = {
   bodyStrong: { fontFamily: medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   paragraph: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
+  control: { fontFamily: medium, fontSize: 15, lineHeight: 20 },
   label: { fontFamily: medium, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   chip: { fontFamily: medium, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: medium, fontSize: 11, lineHeight: 15 },
 } as const satisfies Record<string, TextStyle>;

@@ -1,0 +1,42 @@
+import type { JSX } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useTheme } from '../../themes/theme';
+import { DRAWINGS } from './drawings';
+
+export type IllustrationName = keyof typeof DRAWINGS;
+
+export interface IllustrationProps {
+  name: IllustrationName;
+  size?: number;
+}
+
+const MAX_SIZE = 176;
+const WINDOW_HEIGHT_RATIO = 0.21;
+
+export function Illustration({ name, size }: IllustrationProps): JSX.Element {
+  const { colors } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
+  const sideLength =
+    size ?? Math.min(MAX_SIZE, windowHeight * WINDOW_HEIGHT_RATIO);
+  const Drawing = DRAWINGS[name];
+  return (
+    <View aria-hidden style={styles.container}>
+      <Svg width={sideLength} height={sideLength} viewBox="0 0 176 176">
+        <Circle
+          cx={88}
+          cy={88}
+          r={86}
+          fill="none"
+          stroke={colors.outline}
+          strokeOpacity={0.6}
+          strokeDasharray="3 7"
+        />
+        <Circle cx={88} cy={88} r={70} fill={colors.surface} />
+        <Drawing {...colors} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignSelf: 'center' } });

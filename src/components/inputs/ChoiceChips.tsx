@@ -1,0 +1,96 @@
+import type { JSX } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../themes/theme';
+import { radii, spacing } from '../../themes/tokens';
+import { Touchable } from '../buttons/Touchable';
+import { Typography } from '../text/Typography';
+import { FieldLayout } from './FieldLayout';
+import { toggleValue, type Option, type OptionValue } from './option';
+
+interface SingleSelection<TValue> {
+  isMultiple?: false;
+  value: TValue | null | undefined;
+  onChange: (value: TValue) => void;
+}
+
+interface MultipleSelection<TValue> {
+  isMultiple: true;
+  value: readonly TValue[];
+  onChange: (values: TValue[]) => void;
+}
+
+export type ChoiceChipsProps<TValue extends OptionValue> = {
+  /** An option's `description` is its accessible name, such as "Monday" for "Mo". */
+  options: readonly Option<TValue>[];
+  label?: string;
+  error?: string;
+} & (SingleSelection<TValue> | MultipleSelection<TValue>);
+
+export function ChoiceChips<TValue extends OptionValue>(
+  props: ChoiceChipsProps<TValue>,
+): JSX.Element {
+  const { colors } = useTheme();
+  const { options, label, error, isMultiple } = props;
+
+  function selectValue(value: TValue): void {
+    if (props.isMultiple) {
+      props.onChange(toggleValue(props.value, value));
+    } else {
+      props.onChange(value);
+    }
+  }
+
+  return (
+    <FieldLayout label={label} error={error}>
+      <View
+        role={isMultiple ? 'group' : 'radiogroup'}
+        aria-label={label}
+        style={styles.group}
+      >
+        {options.map(option => {
+          const isSelected = props.isMultiple
+            ? props.value.includes(option.value)
+            : props.value === option.value;
+          return (
+            <Touchable
+              key={option.value}
+              role={isMultiple ? 'checkbox' : 'radio'}
+              aria-checked={isSelected}
+              aria-label={option.description ?? option.label}
+              disabled={option.disabled}
+              onPress={() => selectValue(option.value)}
+              style={[
+                styles.chip,
+                {
+                  backgroundColor: isSelected
+                    ? colors.accent
+                    : colors.neutralTint,
+                },
+                option.disabled && styles.disabled,
+              ]}
+            >
+              <Typography
+                variant="label"
+                color={isSelected ? 'onAccent' : 'text'}
+                align="center"
+              >
+                {option.label}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radii.pill,
+  },
+  disabled: { opacity: 0.4 },
+});
