@@ -1,34 +1,37 @@
-import { getApps } from '@react-native-firebase/app';
-import {
-  getCrashlytics,
-  recordError,
-  type Crashlytics,
-} from '@react-native-firebase/crashlytics';
 import type { CrashReportsService } from './crash-reports';
 
-function startCrashlytics(): Crashlytics | null {
+type FirebaseModule = typeof import('@react-native-firebase/app');
+type CrashlyticsModule = typeof import('@react-native-firebase/crashlytics');
+
+/** Returns the function that sends a report, or null without Firebase. */
+function startCrashlytics(): ((error: Error) => void) | null {
   try {
+    // Loading these throws in a build without Firebase files, which omits their
+    // native code.
+    const { getApps }: FirebaseModule = require('@react-native-firebase/app');
+    const {
+      getCrashlytics,
+      recordError,
+    }: CrashlyticsModule = require('@react-native-firebase/crashlytics');
+    if (getApps().length === 0) {
+      return null;
+    }
     // Creating the instance installs the handler for uncaught JS errors.
-    return getApps().length > 0 ? getCrashlytics() : null;
+    const crashlytics = getCrashlytics();
+    return error => recordError(crashlytics, error);
   } catch {
-    // A build without Firebase files does not link the native modules.
     return null;
   }
 }
 
+/** Call at module level: later, Metro reports a failed `require` as fatal. */
 export function createNativeCrashReports(): CrashReportsService {
-  const crashlytics = startCrashlytics();
+  const sendReport = startCrashlytics();
 
   return {
     recordError(error) {
-      if (!crashlytics) {
-        return;
-      }
       try {
-        recordError(
-          crashlytics,
-          error instanceof Error ? error : new Error(String(error)),
-        );
+        sendReport?.(error instanceof Error ? error : new Error(String(error)));
       } catch {
         // A failed report must not become a second error.
       }

@@ -92,7 +92,10 @@ export function createNativeNotifications(
 
   async function readInitialPress(): Promise<void> {
     const initialPress = await notifee.getInitialNotification();
-    handlePress(initialPress?.notification);
+    // An earlier press event has already reported or superseded this tap.
+    if (lastPress === null) {
+      handlePress(initialPress?.notification);
+    }
   }
 
   void runSafely(async () => {
