@@ -1,0 +1,58 @@
+import secrets
+from datetime import timedelta
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from siteattest.auth.access import UPLOAD_GRACE_PERIOD
+from siteattest.auth.models import AuthSession
+from siteattest.auth.schemas import SessionResponse
+from siteattest.auth.tokens import encode_access_token, hash_token
+from siteattest.clock import get_now
+from siteattest.companies.models import Company
+from siteattest.companies.sync import CompanyRow
+from siteattest.errors import UnauthenticatedError
+from siteattest.members.models import Member
+from siteattest.members.sync import MemberRow
+from siteattest.settings import Settings
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+
+
+async def start_session(
+    session: AsyncSession, member: Member, settings: Settings
+) -> SessionResponse:
+    refresh_token = secrets.token_urlsafe(32)
+    auth_session = AuthSession(member_id=member.id, refresh_token_hash=hash_token(refresh_token))
+    session.add(auth_session)
+    return SessionResponse(
+        access_token=encode_access_token(auth_session.id, settings),
+        refresh_token=refresh_token,
+        member=MemberRow.model_validate(member),
+        company=CompanyRow.model_validate(await session.get_one(Company, member.company_id)),
+    )
+
+
+async def refresh_session(session: AsyncSession, refresh_token: str, settings: Settings) -> str:
+    """Return a new access token. `refresh_token` stays valid, so a lost response costs nothing."""
+    now = get_now()
+    auth_session = await session.scalar(
+        select(AuthSession)
+        .join(Member)
+        .where(
+            AuthSession.refresh_token_hash == hash_token(refresh_token),
+            AuthSession.refreshed_at > now - SESSION_IDLE_TIMEOUT,
+            Member.active | (Member.deactivated_at > now - UPLOAD_GRACE_PERIOD),
+        )
+        .with_for_update(of=AuthSession)
+    )
+    if auth_session is None:
+        raise UnauthenticatedError("refresh_token is revoked or expired")
+    auth_session.refreshed_at = now
+    return encode_access_token(auth_session.id, settings)
+
+
+async def end_session(session: AsyncSession, refresh_token: str) -> None:
+    await session.execute(
+        delete(AuthSession).where(AuthSession.refresh_token_hash == hash_token(refresh_token))
+    )

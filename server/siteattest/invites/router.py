@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["invites"])
+public_router = APIRouter(tags=["invites"])

@@ -1,0 +1,43 @@
+from typing import Annotated, Literal
+from uuid import UUID
+
+from fastapi import APIRouter, Form, Response
+from fastapi.concurrency import run_in_threadpool
+
+from siteattest.auth.dependencies import CurrentActor, SessionActor
+from siteattest.photos.schemas import PhotoReceipt, PhotoUpload
+from siteattest.photos.service import get_visible_photo_digest, receive_photo
+from siteattest.photos.storage import PhotoStorage
+from siteattest.resources import CurrentResources
+
+upload_router = APIRouter(tags=["photos"])
+router = APIRouter(tags=["photos"])
+
+
+class JpegResponse(Response):
+    media_type = "image/jpeg"
+
+
+@upload_router.post("/photos")
+async def upload_photo(
+    upload: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
+    actor: SessionActor,
+    resources: CurrentResources,
+) -> PhotoReceipt:
+    await receive_photo(resources, actor, upload)
+    return PhotoReceipt(id=upload.id, remote_url=f"/photos/{upload.id}", sha256=upload.sha256)
+
+
+@router.get("/photos/{photo_id}", response_class=JpegResponse)
+async def download_photo(
+    photo_id: UUID,
+    actor: CurrentActor,
+    resources: CurrentResources,
+    size: Literal["full", "thumbnail"] = "full",
+) -> JpegResponse:
+    digest = await get_visible_photo_digest(resources, actor, photo_id)
+    storage = PhotoStorage(resources.settings.photo_directory, actor.company_id)
+    read_photo = storage.read_thumbnail if size == "thumbnail" else storage.read_full_size
+    # The app keeps its own per-member cache; an HTTP cache would outlive sign-out.
+    content = await run_in_threadpool(read_photo, digest)
+    return JpegResponse(content, headers={"Cache-Control": "no-store"})

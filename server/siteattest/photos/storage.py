@@ -1,0 +1,55 @@
+"""Photo files, named by company and digest. These methods block: call them in a thread."""
+
+import os
+from dataclasses import dataclass
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from siteattest.photos.images import render_jpeg
+
+THUMBNAIL_EDGE_PX = 480
+
+
+def write_file_durably(path: Path, content: bytes) -> None:
+    """The phone deletes its copy after our response, so the file must survive a power loss."""
+    path.parent.mkdir(parents=True, exist_ok=True)
+    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    try:
+        with temporary_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    finally:
+        temporary_path.unlink(missing_ok=True)
+    directory_descriptor = os.open(path.parent, os.O_RDONLY)
+    try:
+        os.fsync(directory_descriptor)
+    finally:
+        os.close(directory_descriptor)
+
+
+@dataclass(frozen=True)
+class PhotoStorage:
+    photo_directory: Path
+    company_id: UUID
+
+    @property
+    def company_directory(self) -> Path:
+        return self.photo_directory / str(self.company_id)
+
+    def get_original_path(self, sha256: str) -> Path:
+        return self.company_directory / sha256[:2] / f"{sha256}.jpg"
+
+    def save_original(self, sha256: str, content: bytes) -> None:
+        write_file_durably(self.get_original_path(sha256), content)
+
+    def read_full_size(self, sha256: str) -> bytes:
+        return render_jpeg(self.get_original_path(sha256))
+
+    def read_thumbnail(self, sha256: str) -> bytes:
+        original_path = self.get_original_path(sha256)
+        thumbnail_path = original_path.with_suffix(".thumbnail.jpg")
+        if not thumbnail_path.exists():
+            write_file_durably(thumbnail_path, render_jpeg(original_path, THUMBNAIL_EDGE_PX))
+        return thumbnail_path.read_bytes()

@@ -1,0 +1,56 @@
+"""The connections that one API process or background job shares."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+import socketio
+from fastapi import Depends, Request
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+
+from siteattest.settings import Settings
+
+
+class Resources:
+    def __init__(self, settings: Settings) -> None:
+        self.settings = settings
+        self.engine = create_async_engine(
+            settings.asyncpg_url,
+            pool_size=settings.database_pool_size,
+            max_overflow=0,
+            hide_parameters=True,
+            connect_args={"server_settings": {"timezone": "UTC", "jit": "off"}},
+        )
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.socket_manager = socketio.AsyncRedisManager(
+            settings.redis_url, channel=f"{settings.redis_prefix}:socketio"
+        )
+        self.socket_server = socketio.AsyncServer(
+            async_mode="asgi",
+            client_manager=self.socket_manager,
+            transports=["websocket"],
+            # Connections authenticate with a token, not a cookie, so the origin grants nothing.
+            cors_allowed_origins="*",
+        )
+
+    async def aclose(self) -> None:
+        await self.engine.dispose()
+        if self.socket_manager.redis is not None:
+            await self.socket_manager.redis.aclose()
+
+
+async def get_resources(request: Request) -> Resources:
+    resources: Resources = request.app.state.resources
+    return resources
+
+
+CurrentResources = Annotated[Resources, Depends(get_resources)]
+
+
+async def open_transaction(resources: CurrentResources) -> AsyncIterator[AsyncSession]:
+    async with resources.create_session.begin() as session:
+        yield session
+
+
+# The function scope commits before the response is sent.
+DatabaseSession = Annotated[AsyncSession, Depends(open_transaction, scope="function")]

@@ -1,0 +1,3 @@
+from siteattest.jobs import PeriodicJob
+
+JOBS: list[PeriodicJob] = []

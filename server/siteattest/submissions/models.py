@@ -1,0 +1,50 @@
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import Index, Text, text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from siteattest.database import Audience, CompanyModel, build_foreign_key
+
+SubmissionStatus = Literal["pending", "approved", "rejected"]
+
+
+class Submission(CompanyModel, kw_only=True):
+    __tablename__ = "submissions"
+    __table_args__ = (
+        Index(None, "company_id", "revision"),
+        Index(None, "company_id", "captured_at", "id"),
+        Index("ix_submissions_pending", "company_id", postgresql_where=text("status = 'pending'")),
+    )
+
+    task_id: Mapped[UUID] = mapped_column(build_foreign_key("tasks.id"), index=True)
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
+    member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
+    # The task as it was on arrival, so that a later edit does not rewrite the evidence.
+    task_title: Mapped[str]
+    task_due_at: Mapped[datetime]
+    note: Mapped[str]
+    # The phone's claim, beside the server's own time.
+    captured_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+    lat: Mapped[float | None] = mapped_column(default=None)
+    lng: Mapped[float | None] = mapped_column(default=None)
+    accuracy_m: Mapped[float | None] = mapped_column(default=None)
+    distance_m: Mapped[int | None] = mapped_column(default=None)
+    flags: Mapped[list[str]] = mapped_column(default_factory=list)
+    # `DeclaredPhoto` values. A `Photo` row exists for each one that has arrived.
+    photos: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # A submission counts for status, review and reports only once every photo has arrived.
+    is_complete: Mapped[bool] = mapped_column(default=False)
+    # Set when the member withdraws an incomplete submission.
+    deleted: Mapped[bool] = mapped_column(default=False)
+    status: Mapped[SubmissionStatus] = mapped_column(Text, default="pending")
+    reviewer_id: Mapped[UUID | None] = mapped_column(build_foreign_key("members.id"), default=None)
+    reviewed_at: Mapped[datetime | None] = mapped_column(default=None)
+    reject_reason: Mapped[str | None] = mapped_column(default=None)
+
+    def get_audience(self) -> Audience:
+        reviewer_site_ids = {self.site_id} if self.is_complete else set()
+        return Audience(member_ids={self.member_id}, reviewer_site_ids=reviewer_site_ids)

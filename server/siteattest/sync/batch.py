@@ -1,0 +1,64 @@
+"""The rows that one push works on, loaded up front so that its query count is constant."""
+
+from collections import defaultdict
+from collections.abc import Awaitable, Callable, Iterable
+from datetime import timedelta
+from typing import TypeVar, cast
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from siteattest.database import CompanyModel
+from siteattest.errors import IdConflictError, NotFoundError
+from siteattest.sync.write import MemberWrite
+
+RowT = TypeVar("RowT", bound=CompanyModel)
+Reference = tuple[type[CompanyModel], UUID]
+DeferredStep = Callable[[MemberWrite, set[UUID]], Awaitable[None]]
+
+
+class Batch:
+    def __init__(self, write: MemberWrite, clock_offset: timedelta) -> None:
+        self.write = write
+        self.actor = write.actor
+        # The phone's clock minus the server's, when the batch was sent.
+        self.clock_offset = clock_offset
+        self._rows: dict[Reference, CompanyModel | None] = {}
+        self._deferred_ids: dict[DeferredStep, set[UUID]] = defaultdict(set)
+
+    async def load_rows(self, references: Iterable[Reference]) -> None:
+        ids_by_model: dict[type[CompanyModel], list[UUID]] = defaultdict(list)
+        for model, row_id in references:
+            if (model, row_id) not in self._rows:
+                self._rows[model, row_id] = None
+                ids_by_model[model].append(row_id)
+        for model, row_ids in ids_by_model.items():
+            query = select(model).where(model.id == any_(literal(row_ids, ARRAY(Uuid))))
+            for row in await self.write.session.scalars(query):
+                self._rows[model, row.id] = row
+
+    def find_row(self, model: type[RowT], row_id: UUID) -> RowT | None:
+        """`row_id` must have been loaded. Another company's row counts as missing."""
+        row = self._rows[model, row_id]
+        return cast(RowT, row) if row and row.company_id == self.actor.company_id else None
+
+    def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
+        row = self.find_row(model, row_id)
+        if row is None:
+            raise NotFoundError(f"{model.__name__} {row_id} does not exist")
+        return row
+
+    def add_row(self, row: CompanyModel) -> None:
+        if self._rows[type(row), row.id] is not None:
+            raise IdConflictError(f"{type(row).__name__} {row.id} already exists")
+        self._rows[type(row), row.id] = row
+        self.write.session.add(row)
+
+    def defer_step(self, step: DeferredStep, row_id: UUID) -> None:
+        """Run `step` once after the last operation, with every id passed for it."""
+        self._deferred_ids[step].add(row_id)
+
+    async def run_deferred_steps(self) -> None:
+        for step, row_ids in self._deferred_ids.items():
+            await step(self.write, row_ids)

@@ -1,0 +1,80 @@
+from typing import Literal
+from uuid import UUID
+
+from siteattest.errors import DomainError
+from siteattest.members.models import Member
+from siteattest.sites.models import Site
+from siteattest.sites.service import get_schedulable_site
+from siteattest.sync.batch import Batch, Reference
+from siteattest.sync.conflicts import merge_fields
+from siteattest.sync.operation import Operation
+from siteattest.tasks.models import Task
+from siteattest.tasks.schemas import NewTask, TaskChanges
+from siteattest.tasks.service import record_former_assignee, require_assignable
+
+
+class TaskDeletedError(DomainError):
+    code = "task_deleted"
+
+
+def get_managed_task(batch: Batch, task_id: UUID) -> Task:
+    batch.actor.require_role("manager")
+    task = batch.get_row(Task, task_id)
+    batch.actor.require_site(task.site_id)
+    return task
+
+
+class CreateTask(Operation):
+    entity: Literal["task"]
+    op: Literal["create"]
+    payload: NewTask
+
+    def list_references(self) -> list[Reference]:
+        payload = self.payload
+        return [(Task, self.entity_id), (Site, payload.site_id), (Member, payload.assignee_id)]
+
+    async def apply(self, batch: Batch) -> None:
+        site = get_schedulable_site(batch, self.payload.site_id)
+        require_assignable(batch.get_row(Member, self.payload.assignee_id), site.id)
+        batch.add_row(Task(id=self.entity_id, company_id=site.company_id, **dict(self.payload)))
+
+
+class UpdateTask(Operation):
+    entity: Literal["task"]
+    op: Literal["update"]
+    payload: TaskChanges
+
+    def list_references(self) -> list[Reference]:
+        assignee_id = self.payload.assignee_id
+        return [(Task, self.entity_id), *([(Member, assignee_id)] if assignee_id else [])]
+
+    def list_indirect_references(self, batch: Batch) -> list[Reference]:
+        task = batch.find_row(Task, self.entity_id)
+        return [(Member, task.assignee_id)] if task else []
+
+    async def apply(self, batch: Batch) -> None:
+        task = get_managed_task(batch, self.entity_id)
+        if task.deleted:
+            raise TaskDeletedError(f"task_id {task.id} is deleted")
+        if self.payload.assignee_id:
+            require_assignable(batch.get_row(Member, self.payload.assignee_id), task.site_id)
+        previous_assignee = batch.get_row(Member, task.assignee_id)
+        fields = self.payload.model_dump(by_alias=False, exclude_none=True)
+        merge_fields(task, fields, self.updated_at)
+        if task.assignee_id != previous_assignee.id:
+            record_former_assignee(task, previous_assignee)
+
+
+class DeleteTask(Operation):
+    entity: Literal["task"]
+    op: Literal["delete"]
+
+    def list_references(self) -> list[Reference]:
+        return [(Task, self.entity_id)]
+
+    async def apply(self, batch: Batch) -> None:
+        task = get_managed_task(batch, self.entity_id)
+        if not task.deleted:
+            task.deleted = True
+            # The server's time, so that a phone's clock cannot hide a missed task.
+            task.deleted_at = batch.write.now

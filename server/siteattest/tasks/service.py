@@ -1,0 +1,51 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, case, exists, update
+
+from siteattest.database import Audience
+from siteattest.errors import DomainError
+from siteattest.members.models import Member
+from siteattest.submissions.models import Submission, SubmissionStatus
+from siteattest.sync.write import CompanyWrite
+from siteattest.tasks.models import Task
+
+
+class AssigneeUnavailableError(DomainError):
+    code = "assignee_unavailable"
+
+
+def require_assignable(member: Member, site_id: UUID) -> None:
+    if not (member.active and member.has_site(site_id)):
+        raise AssigneeUnavailableError(
+            f"member_id {member.id} is deactivated or not assigned to site_id {site_id}"
+        )
+
+
+def record_former_assignee(task: Task, former_assignee: Member) -> None:
+    """Call after `task.assignee_id` changed. It removes the task from that member's phones."""
+    task.former_assignee_ids = sorted({*task.former_assignee_ids, former_assignee.id})
+    former_assignee.scope_version += 1
+
+
+def build_submission_exists(status: SubmissionStatus) -> ColumnElement[bool]:
+    return exists().where(
+        Submission.task_id == Task.id, Submission.is_complete, Submission.status == status
+    )
+
+
+async def refresh_task_statuses(write: CompanyWrite, task_ids: set[UUID]) -> None:
+    status = case(
+        (build_submission_exists("approved"), "approved"),
+        (build_submission_exists("pending"), "submitted"),
+        (build_submission_exists("rejected"), "rejected"),
+        else_="open",
+    )
+    rows = await write.session.execute(
+        update(Task)
+        .where(Task.id.in_(task_ids))
+        .values(status=status, revision=write.revision)
+        .returning(Task.assignee_id, Task.site_id)
+        .execution_options(synchronize_session=False)
+    )
+    for assignee_id, site_id in rows:
+        write.record_change(Task, Audience(member_ids={assignee_id}, reviewer_site_ids={site_id}))
