@@ -1,5 +1,5 @@
 import { Fragment, type JSX } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Tone } from '../../themes/theme';
 import { spacing } from '../../themes/tokens';
 import { Touchable } from '../buttons/Touchable';
@@ -18,6 +18,9 @@ export interface Figure {
 export interface FigureRowProps {
   figures: readonly Figure[];
 }
+
+/** Above this scale, cell widths follow their text so that words do not break. */
+const MAX_EQUAL_WIDTH_FONT_SCALE = 1.1;
 
 export function FigureRow({ figures }: FigureRowProps): JSX.Element {
   const hasCaptions = figures.some(figure => figure.caption);
@@ -40,6 +43,11 @@ interface FigureCellProps {
 
 function FigureCell({ figure, isLabelFirst }: FigureCellProps): JSX.Element {
   const { value, label, caption, tone, onPress } = figure;
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = [
+    styles.cell,
+    fontScale <= MAX_EQUAL_WIDTH_FONT_SCALE && styles.equalWidth,
+  ];
   const textBelow = isLabelFirst ? caption : label;
   const content = (
     <>
@@ -67,13 +75,13 @@ function FigureCell({ figure, isLabelFirst }: FigureCellProps): JSX.Element {
 
   if (onPress) {
     return (
-      <Touchable onPress={onPress} style={styles.cell}>
+      <Touchable onPress={onPress} style={cellStyle}>
         {content}
       </Touchable>
     );
   }
   return (
-    <View accessible style={styles.cell}>
+    <View accessible style={cellStyle}>
       {content}
     </View>
   );
@@ -81,5 +89,6 @@ function FigureCell({ figure, isLabelFirst }: FigureCellProps): JSX.Element {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: 0 },
-  cell: { flex: 1, paddingHorizontal: spacing.xs },
+  cell: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  equalWidth: { flexBasis: 0 },
 });

@@ -2,7 +2,37 @@ import type { JSX } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../themes/theme';
-import { DRAWINGS } from './drawings';
+import {
+  SitesDrawing,
+  TasksDrawing,
+  ReviewDrawing,
+  AnnouncementsDrawing,
+  PeopleDrawing,
+  ReportsDrawing,
+  ScheduleDrawing,
+} from './feature-drawings';
+import {
+  OfflineDrawing,
+  FailureDrawing,
+  SearchDrawing,
+  CameraDrawing,
+  MailDrawing,
+} from './status-drawings';
+
+const DRAWINGS = {
+  sites: SitesDrawing,
+  tasks: TasksDrawing,
+  review: ReviewDrawing,
+  announcements: AnnouncementsDrawing,
+  people: PeopleDrawing,
+  reports: ReportsDrawing,
+  offline: OfflineDrawing,
+  error: FailureDrawing,
+  schedule: ScheduleDrawing,
+  search: SearchDrawing,
+  camera: CameraDrawing,
+  mail: MailDrawing,
+};
 
 export type IllustrationName = keyof typeof DRAWINGS;
 

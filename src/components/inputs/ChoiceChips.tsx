@@ -24,13 +24,15 @@ export type ChoiceChipsProps<TValue extends OptionValue> = {
   options: readonly Option<TValue>[];
   label?: string;
   error?: string;
+  /** Spreads circular chips across one row, for short labels such as weekdays. */
+  isSingleRow?: boolean;
 } & (SingleSelection<TValue> | MultipleSelection<TValue>);
 
 export function ChoiceChips<TValue extends OptionValue>(
   props: ChoiceChipsProps<TValue>,
 ): JSX.Element {
   const { colors } = useTheme();
-  const { options, label, error, isMultiple } = props;
+  const { options, label, error, isMultiple, isSingleRow } = props;
 
   function selectValue(value: TValue): void {
     if (props.isMultiple) {
@@ -45,7 +47,7 @@ export function ChoiceChips<TValue extends OptionValue>(
       <View
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={label}
-        style={styles.group}
+        style={[styles.group, isSingleRow && styles.singleRow]}
       >
         {options.map(option => {
           const isSelected = props.isMultiple
@@ -61,6 +63,7 @@ export function ChoiceChips<TValue extends OptionValue>(
               onPress={() => selectValue(option.value)}
               style={[
                 styles.chip,
+                isSingleRow && styles.circle,
                 {
                   backgroundColor: isSelected
                     ? colors.accent
@@ -73,6 +76,7 @@ export function ChoiceChips<TValue extends OptionValue>(
                 variant="label"
                 color={isSelected ? 'onAccent' : 'text'}
                 align="center"
+                maxFontSizeMultiplier={isSingleRow ? 1.3 : undefined}
               >
                 {option.label}
               </Typography>
@@ -92,5 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.pill,
   },
+  singleRow: { flexWrap: 'nowrap', justifyContent: 'space-between', gap: 0 },
+  circle: { paddingHorizontal: 0 },
   disabled: { opacity: 0.4 },
 });

@@ -34,27 +34,28 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={tone} />}
       {leading}
-      <View style={styles.texts}>
-        <Typography color={tone} numberOfLines={2}>
-          {title}
-        </Typography>
-        {subtitle ? (
-          <Typography variant="caption" color="textSecondary">
-            {subtitle}
+      <View style={[styles.body, !subtitle && styles.wrap]}>
+        <View style={styles.texts}>
+          <Typography color={tone} numberOfLines={2}>
+            {title}
+          </Typography>
+          {subtitle ? (
+            <Typography variant="caption" color="textSecondary">
+              {subtitle}
+            </Typography>
+          ) : null}
+        </View>
+        {value ? (
+          <Typography
+            variant="paragraph"
+            color="textSecondary"
+            numberOfLines={2}
+            style={subtitle ? styles.narrowValue : styles.value}
+          >
+            {value}
           </Typography>
         ) : null}
       </View>
-      {value ? (
-        <Typography
-          variant="paragraph"
-          color="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Typography>
-      ) : null}
       {trailing ? <View>{trailing}</View> : null}
     </>
   );
@@ -82,6 +83,15 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  // A value that does not fit beside the title moves below it.
+  wrap: { flexWrap: 'wrap' },
+  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
+  narrowValue: { flexShrink: 0, maxWidth: '45%', textAlign: 'right' },
 });

@@ -27,16 +27,6 @@ export function MemberHeader({
       {title}
     </Typography>
   );
-  const subtitleText = (
-    <Typography
-      variant="caption"
-      color="textSecondary"
-      numberOfLines={1}
-      style={styles.subtitle}
-    >
-      {subtitle}
-    </Typography>
-  );
 
   return (
     <View style={styles.header}>
@@ -50,25 +40,19 @@ export function MemberHeader({
           style={styles.texts}
         >
           {titleText}
-          <View style={styles.subtitleRow}>
-            {subtitleText}
-            <Typography variant="caption" color="textSecondary">
-              ·
-            </Typography>
-            <Typography
-              variant="label"
-              color="success"
-              numberOfLines={1}
-              style={styles.action}
-            >
+          <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+            {`${subtitle} · `}
+            <Typography variant="caption" color="success">
               {subtitleAction.label}
             </Typography>
-          </View>
+          </Typography>
         </Touchable>
       ) : (
         <View accessible style={styles.texts}>
           {titleText}
-          {subtitleText}
+          <Typography variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </Typography>
         </View>
       )}
       {trailing}
@@ -86,7 +70,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: { flex: 1, justifyContent: 'center' },
-  subtitleRow: { flexDirection: 'row', gap: spacing.xs },
-  subtitle: { flexShrink: 1 },
-  action: { flexShrink: 0 },
 });

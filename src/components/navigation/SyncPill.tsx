@@ -38,7 +38,7 @@ export function SyncPill({
         <Typography
           variant="footnote"
           color={needsAttention ? tone : 'textSecondary'}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.15}
           style={styles.label}
         >
@@ -50,12 +50,13 @@ export function SyncPill({
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: 148, justifyContent: 'center' },
+  target: { maxWidth: 132, justifyContent: 'center' },
   pill: {
     minHeight: 30,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: 2,
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },

@@ -37,7 +37,10 @@ export function TabBarBackground({
   // Three edges lie outside the viewport, so only the top edge shows its stroke.
   const outlinePath = `M-1 0.5 ${notchPath} H${width + 1} V${height + 1} H-1 Z`;
   return (
-    <View aria-hidden style={styles.background}>
+    <View
+      aria-hidden
+      style={[styles.background, { backgroundColor: colors.background }]}
+    >
       <Svg width={width} height={height}>
         <Path d={outlinePath} fill={colors.tabBar} stroke={colors.divider} />
       </Svg>

@@ -1,49 +1,9 @@
 import type { JSX } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 import type { Palette } from '../../themes/palettes';
+import { Line, Mark, TICK_GLYPH } from './drawing-primitives';
 
-// Every drawing uses a 176 x 176 viewBox and stays inside a centred circle of radius 70.
-
-interface LineProps {
-  d: string;
-  color: string;
-  width?: number;
-}
-
-function Line({ d, color, width = 5 }: LineProps): JSX.Element {
-  return (
-    <Path
-      d={d}
-      fill="none"
-      stroke={color}
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
-  );
-}
-
-interface MarkProps {
-  x: number;
-  y: number;
-  /** A path relative to the mark's centre. */
-  glyph: string;
-  fill: string;
-  colors: Palette;
-}
-
-const TICK_GLYPH = 'M-7 0l5 5 9-10';
-
-function Mark({ x, y, glyph, fill, colors }: MarkProps): JSX.Element {
-  return (
-    <G transform={`translate(${x} ${y})`}>
-      <Circle r={19} fill={fill} stroke={colors.surface} strokeWidth={4} />
-      <Line d={glyph} color={colors.onAccent} width={3.5} />
-    </G>
-  );
-}
-
-function Sites(colors: Palette): JSX.Element {
+export function SitesDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Rect x={94} y={88} width={32} height={42} rx={4} fill={colors.artBack} />
@@ -69,7 +29,7 @@ function Sites(colors: Palette): JSX.Element {
   );
 }
 
-function Tasks(colors: Palette): JSX.Element {
+export function TasksDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Rect
@@ -97,7 +57,7 @@ function Tasks(colors: Palette): JSX.Element {
   );
 }
 
-function Review(colors: Palette): JSX.Element {
+export function ReviewDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Rect
@@ -130,7 +90,7 @@ function Review(colors: Palette): JSX.Element {
   );
 }
 
-function Announcements(colors: Palette): JSX.Element {
+export function AnnouncementsDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Rect
@@ -160,7 +120,7 @@ function Announcements(colors: Palette): JSX.Element {
   );
 }
 
-function People(colors: Palette): JSX.Element {
+export function PeopleDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Circle cx={108} cy={70} r={13} fill={colors.artBack} />
@@ -181,7 +141,7 @@ function People(colors: Palette): JSX.Element {
   );
 }
 
-function Reports(colors: Palette): JSX.Element {
+export function ReportsDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Rect
@@ -210,46 +170,7 @@ function Reports(colors: Palette): JSX.Element {
   );
 }
 
-function Offline(colors: Palette): JSX.Element {
-  return (
-    <>
-      <Path
-        d="M64 114a21 21 0 0 1-3-42 28 28 0 0 1 53-2 22 22 0 0 1-2 44z"
-        fill={colors.artFront}
-      />
-      <Line d="M56 52l68 72" color={colors.surface} width={15} />
-      <Line d="M56 52l68 72" color={colors.warningFill} width={6} />
-    </>
-  );
-}
-
-function Failure(colors: Palette): JSX.Element {
-  return (
-    <>
-      <Rect
-        x={46}
-        y={54}
-        width={82}
-        height={66}
-        rx={7}
-        fill={colors.artFront}
-      />
-      <Line
-        d="M57 66h.1M67 66h.1M77 66h.1M58 86h50M58 102h28"
-        color={colors.artDetail}
-      />
-      <Mark
-        x={120}
-        y={117}
-        glyph="M0-8V2M0 8v.1"
-        fill={colors.warningFill}
-        colors={colors}
-      />
-    </>
-  );
-}
-
-function Schedule(colors: Palette): JSX.Element {
+export function ScheduleDrawing(colors: Palette): JSX.Element {
   return (
     <>
       <Rect
@@ -279,91 +200,3 @@ function Schedule(colors: Palette): JSX.Element {
     </>
   );
 }
-
-function Search(colors: Palette): JSX.Element {
-  return (
-    <>
-      <Rect
-        x={52}
-        y={46}
-        width={60}
-        height={78}
-        rx={7}
-        fill={colors.artFront}
-      />
-      <Line d="M64 62h36M64 77h22M64 92h10" color={colors.artDetail} />
-      <Circle
-        cx={104}
-        cy={102}
-        r={19}
-        fill={colors.surface}
-        stroke={colors.accent}
-        strokeWidth={6}
-      />
-      <Line d="M119 117l11 11" color={colors.accent} width={8} />
-    </>
-  );
-}
-
-function Camera(colors: Palette): JSX.Element {
-  return (
-    <>
-      <Rect x={70} y={52} width={36} height={22} rx={7} fill={colors.artBack} />
-      <Rect
-        x={44}
-        y={63}
-        width={88}
-        height={60}
-        rx={10}
-        fill={colors.artFront}
-      />
-      <Circle
-        cx={88}
-        cy={93}
-        r={17}
-        fill={colors.surface}
-        stroke={colors.accent}
-        strokeWidth={6}
-      />
-      <Circle cx={119} cy={75} r={4} fill={colors.artDetail} />
-    </>
-  );
-}
-
-function Mail(colors: Palette): JSX.Element {
-  return (
-    <>
-      <Rect
-        x={46}
-        y={62}
-        width={84}
-        height={58}
-        rx={7}
-        fill={colors.artFront}
-      />
-      <Line d="M56 73l32 23 32-23" color={colors.artDetail} />
-      <Mark
-        x={124}
-        y={64}
-        glyph={TICK_GLYPH}
-        fill={colors.accent}
-        colors={colors}
-      />
-    </>
-  );
-}
-
-export const DRAWINGS = {
-  sites: Sites,
-  tasks: Tasks,
-  review: Review,
-  announcements: Announcements,
-  people: People,
-  reports: Reports,
-  offline: Offline,
-  error: Failure,
-  schedule: Schedule,
-  search: Search,
-  camera: Camera,
-  mail: Mail,
-};
