@@ -63,6 +63,18 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(status).toBe(200);
     expect([...files]).toEqual([['/caches/siteattest/photos/1.jpg', 'new']]);
   });
+
+  it('completes two concurrent downloads to one path', async () => {
+    stubResponse(200, 'jpeg');
+    stubResponse(200, 'jpeg');
+
+    await Promise.all([
+      cache.downloadFile(request),
+      cache.downloadFile(request),
+    ]);
+
+    expect([...files]).toEqual([['/caches/siteattest/photos/1.jpg', 'jpeg']]);
+  });
 });
 
 describe('paths', () => {

@@ -14,6 +14,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { nanoid } from 'nanoid';
+import pLimit from 'p-limit';
 import type { DownloadRequest, FileService, FileStore } from './files';
 
 const FILE_SCHEME = 'file://';
@@ -102,6 +103,9 @@ function downloadToPath(
 }
 
 function createFileStore(root: string): FileStore {
+  // Replacing a file takes two steps, which two downloads must not interleave.
+  const runSerially = pLimit(1);
+
   return {
     async listFiles(directory) {
       const absolutePath = directory ? resolvePath(root, directory) : root;
@@ -149,8 +153,10 @@ function createFileStore(root: string): FileStore {
       try {
         const status = await downloadToPath(request, partialPath);
         if (status === 200) {
-          await deleteIfPresent(absolutePath);
-          await moveToNewPath(partialPath, absolutePath);
+          await runSerially(async () => {
+            await deleteIfPresent(absolutePath);
+            await moveToNewPath(partialPath, absolutePath);
+          });
         }
         return status;
       } finally {
