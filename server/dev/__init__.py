@@ -1,0 +1,1 @@
+"""Development and test tooling. The `siteattest` package works without it."""

@@ -1,0 +1,82 @@
+"""The demo company, dated relative to now."""
+
+from datetime import datetime, timedelta
+from hashlib import sha256
+from pathlib import Path
+
+from sqlalchemy import select
+
+from dev.logins import build_demo_user
+from dev.seed.context import HISTORY_DAY_COUNT, SeedContext
+from dev.seed.directory import COMPANY_NAME, PEOPLE, SITES, TIME_ZONE
+from dev.seed.tasks import add_tasks
+from siteattest.clock import get_now
+from siteattest.companies.models import Company
+from siteattest.companies.service import TRIAL_DURATION
+from siteattest.members.models import Member
+from siteattest.photos.storage import PhotoStorage
+from siteattest.resources import Resources
+from siteattest.sites.models import Site
+
+DEMO_PHOTO_DIRECTORY = Path(__file__).parents[3] / "dev" / "demo-photos"
+
+
+def build_company(now: datetime) -> Company:
+    created_at = now - timedelta(days=HISTORY_DAY_COUNT + 1)
+    paid_until = now + timedelta(days=24)
+    return Company(
+        name=COMPANY_NAME,
+        time_zone=TIME_ZONE,
+        created_at=created_at,
+        trial_ends_at=created_at + TRIAL_DURATION,
+        plan_id="team",
+        seat_limit=30,
+        paid_until=paid_until,
+        expires_at=paid_until + timedelta(days=14),
+    )
+
+
+def store_demo_photos(storage: PhotoStorage) -> dict[str, str]:
+    digests = {}
+    for path in DEMO_PHOTO_DIRECTORY.glob("*.jpg"):
+        content = path.read_bytes()
+        digests[path.stem] = sha256(content).hexdigest()
+        storage.save_original(digests[path.stem], content)
+    return digests
+
+
+def build_context(photo_directory: Path, now: datetime) -> SeedContext:
+    company = build_company(now)
+    sites = {
+        key: Site(company_id=company.id, time_zone=TIME_ZONE, **site._asdict())
+        for key, site in SITES.items()
+    }
+    users = {key: build_demo_user(f"{key}@example.com") for key in PEOPLE}
+    members = {
+        key: Member(
+            company_id=company.id,
+            user_id=users[key].id,
+            name=person.name,
+            role=person.role,
+            site_ids=sorted(sites[site_key].id for site_key in person.site_keys),
+        )
+        for key, person in PEOPLE.items()
+    }
+    return SeedContext(
+        now=now,
+        company=company,
+        sites=sites,
+        members=members,
+        photo_digests=store_demo_photos(PhotoStorage(photo_directory, company.id)),
+        rows=[company, *sites.values(), *users.values(), *members.values()],
+    )
+
+
+async def seed_demo_company(resources: Resources) -> None:
+    """Do nothing if the database holds any company."""
+    async with resources.create_session.begin() as session:
+        if await session.scalar(select(Company.id).limit(1)):
+            return
+        context = build_context(resources.settings.photo_directory, get_now())
+        add_tasks(context)
+        session.add_all(context.rows)
