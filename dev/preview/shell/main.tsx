@@ -1,0 +1,4 @@
+import { createRoot } from 'react-dom/client';
+import { PreviewShell } from './PreviewShell';
+
+createRoot(document.getElementById('root')!).render(<PreviewShell />);
