@@ -1,0 +1,20 @@
+import axios, { isAxiosError, type AxiosInstance } from 'axios';
+import { API_URL } from './test-stack';
+
+/** Returns a client for the test server whose errors include the response. */
+export function createApiClient(accessToken?: string): AxiosInstance {
+  const client = axios.create({
+    baseURL: API_URL,
+    proxy: false,
+    headers: accessToken ? { Authorization: `Bearer ${accessToken}` } : {},
+  });
+  client.interceptors.response.use(undefined, error => {
+    if (isAxiosError(error) && error.response) {
+      error.message += `: ${error.config?.url} ${JSON.stringify(error.response.data)}`;
+    }
+    throw error;
+  });
+  return client;
+}
+
+export const publicApi = createApiClient();

@@ -1,0 +1,60 @@
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+} from '@playwright/test';
+import {
+  getPhoneUrl,
+  type LaunchOptions,
+} from '../../dev/preview/launch-options';
+import { createCompany, type TestCompany } from './company';
+import type { TestMember } from './member';
+import { createPhone, type Phone } from './phone';
+
+// Chromium logs every refused request, although the app handles these.
+const HANDLED_REQUEST_ERROR =
+  /^Failed to load resource: .*(status of 4\d\d|net::ERR_)/;
+
+interface PhoneOptions extends BrowserContextOptions {
+  device?: LaunchOptions['device'];
+}
+
+interface Fixtures {
+  company: TestCompany;
+  /** Opens the app on a new phone, signed in as `member` or signed out. */
+  openPhone(member?: TestMember, options?: PhoneOptions): Promise<Phone>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+  company: async ({}, provide) => provide(await createCompany()),
+
+  openPhone: async ({ browser }, provide, { project }) => {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+
+    await provide(async (member, { device, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => errors.push(error.stack ?? error.message));
+      page.on('console', message => {
+        const text = message.text();
+        if (message.type() === 'error' && !HANDLED_REQUEST_ERROR.test(text)) {
+          errors.push(`${text} (${message.location().url})`);
+        }
+      });
+
+      const theme = project.use.colorScheme === 'light' ? 'light' : undefined;
+      await page.goto(getPhoneUrl({ session: member?.session, theme, device }));
+      await expect(page.locator('#splash')).toBeHidden();
+      return createPhone(page);
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errors, 'page and console errors').toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,77 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import type { DemoRole } from '../../dev/preview/demo-accounts';
+import type { LaunchOptions } from '../../dev/preview/launch-options';
+import { i18n } from '../../src/i18n/i18n';
+import { test as baseTest, expect } from './fixtures';
+import { signInDemoMember } from './member';
+import type { Phone } from './phone';
+
+const IDLE_DURATION_MS = 500;
+const IDLE_TIMEOUT_MS = 8000;
+
+interface Fixtures {
+  /** Translates into the language of the project's device locale. */
+  t: TFunction;
+  /** Opens the app as a member of the demo company, which all shots share. */
+  openDemoPhone(
+    role: DemoRole,
+    device?: LaunchOptions['device'],
+  ): Promise<Phone>;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  t: ({ locale }, provide) =>
+    provide(i18n.getFixedT(new Intl.Locale(locale ?? 'en').language)),
+  openDemoPhone: ({ openPhone }, provide) =>
+    provide(async (role, device) =>
+      openPhone(await signInDemoMember(role), { device }),
+    ),
+});
+
+/** Resolves once the DOM stops changing, so that photos have loaded. */
+function waitUntilIdle(page: Page): Promise<void> {
+  return page.evaluate(
+    ([idleDurationMs, timeoutMs]) =>
+      new Promise<void>(resolve => {
+        let timeoutId = setTimeout(resolve, idleDurationMs);
+        new MutationObserver(() => {
+          clearTimeout(timeoutId);
+          timeoutId = setTimeout(resolve, idleDurationMs);
+        }).observe(document, {
+          subtree: true,
+          childList: true,
+          attributes: true,
+        });
+        setTimeout(resolve, timeoutMs);
+      }),
+    [IDLE_DURATION_MS, IDLE_TIMEOUT_MS],
+  );
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // Phones scroll by touch; this rule asks for keyboard focus on a scroll view.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+    );
+}
+
+/** Writes screenshots/<project>/<name>.png and checks the screen with axe. */
+export async function capture(page: Page, name: string): Promise<void> {
+  await waitUntilIdle(page);
+  await page.screenshot({
+    path: `screenshots/${test.info().project.name}/${name}.png`,
+  });
+  expect
+    .soft(await listSeriousViolations(page), `axe findings in ${name}`)
+    .toEqual([]);
+}
+
+export { expect };

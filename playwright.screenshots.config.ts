@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { createBaseConfig } from './e2e/support/base-config';
+
+export default defineConfig(createBaseConfig('--seed'), {
+  testDir: 'e2e/screenshots',
+  testMatch: '*.shots.ts',
+  use: { deviceScaleFactor: 2 },
+  projects: [
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'light', use: { colorScheme: 'light' } },
+    {
+      name: 'small-es',
+      use: {
+        colorScheme: 'dark',
+        locale: 'es-US',
+        viewport: { width: 360, height: 640 },
+      },
+    },
+  ],
+});
