@@ -153,6 +153,147 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "check_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claimed_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claimed_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("out_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("out_lat", sa.Double(), nullable=True),
+        sa.Column("out_lng", sa.Double(), nullable=True),
+        sa.Column("out_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("out_distance_m", sa.Integer(), nullable=True),
+        sa.Column("flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("out_flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("confirmed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("member_id"), "="),
+            where=sa.text("out_at IS NULL"),
+            deferrable="True",
+            initially="DEFERRED",
+            using="btree",
+            name="ex_check_ins_one_open",
+        ),
+        sa.CheckConstraint("out_at >= in_at", name=op.f("ck_check_ins_duration")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_check_ins_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["confirmed_by_id"],
+            ["members.id"],
+            name=op.f("fk_check_ins_confirmed_by_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_check_ins_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_check_ins_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
+    )
+    op.create_index(
+        op.f("ix_check_ins_company_id_in_at"), "check_ins", ["company_id", "in_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_check_ins_company_id_revision"),
+        "check_ins",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_check_ins_member_id_in_at"), "check_ins", ["member_id", "in_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_check_ins_member_id_out_at"), "check_ins", ["member_id", "out_at"], unique=False
+    )
+    op.create_index(
+        "ix_check_ins_open",
+        "check_ins",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("out_at IS NULL"),
+    )
+    op.create_table(
+        "shift_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_shift_alerts_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_shift_alerts_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_shift_alerts_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_alerts")),
+        sa.UniqueConstraint("shift_id", name=op.f("uq_shift_alerts_shift_id")),
+    )
+    op.create_index(
+        op.f("ix_shift_alerts_company_id_revision"),
+        "shift_alerts",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shift_alerts_open",
+        "shift_alerts",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -355,6 +496,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_company_id_due_at"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id_due_at"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(
+        "ix_shift_alerts_open",
+        table_name="shift_alerts",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_shift_alerts_company_id_revision"), table_name="shift_alerts")
+    op.drop_table("shift_alerts")
+    op.drop_index(
+        "ix_check_ins_open", table_name="check_ins", postgresql_where=sa.text("out_at IS NULL")
+    )
+    op.drop_index(op.f("ix_check_ins_member_id_out_at"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_member_id_in_at"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_company_id_revision"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_company_id_in_at"), table_name="check_ins")
+    op.drop_table("check_ins")
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("applied_operations")
