@@ -27,7 +27,6 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   company: async ({}, provide) => provide(await createCompany()),
 
   openPhone: async ({ browser }, provide, { project }) => {

@@ -44,7 +44,7 @@ export function ShareSheet({ phone }: ShareSheetProps): JSX.Element | null {
           ) : (
             <button
               className="pill"
-              onClick={() => void navigator.clipboard.writeText(text)}
+              onClick={() => navigator.clipboard.writeText(text)}
             >
               Copy
             </button>

@@ -65,7 +65,6 @@ pre {
   height: min(844px, max(100dvh - 40px, 640px));
   overflow: hidden;
   border-radius: 48px;
-  isolation: isolate;
   background: #000;
   box-shadow:
     0 0 0 8px #0b0b0c,
@@ -77,6 +76,8 @@ pre {
   width: 100%;
   height: 100%;
   border: 0;
+  /* With a scheme other than its page's, an iframe gets an opaque white backdrop. */
+  color-scheme: light;
 }
 
 .panel-toggle,
