@@ -1,3 +1,40 @@
-from siteattest.jobs import PeriodicJob
+import logging
+from datetime import timedelta
+from uuid import UUID
 
-JOBS: list[PeriodicJob] = []
+from sqlalchemy import select, union
+
+from siteattest.clock import get_now
+from siteattest.companies.models import Company
+from siteattest.jobs import PeriodicJob
+from siteattest.resources import Resources
+from siteattest.schedules.expansion import expand_series
+from siteattest.schedules.models import SERIES_MODELS
+from siteattest.sync.write import open_company_write
+
+logger = logging.getLogger(__name__)
+
+
+async def list_due_company_ids(resources: Resources) -> list[UUID]:
+    """An expired company is omitted: its members could only miss the new tasks."""
+    now = get_now()
+    due_company_ids = union(
+        *(select(model.company_id).where(model.next_expansion_at <= now) for model in SERIES_MODELS)
+    )
+    query = select(Company.id).where(Company.id.in_(due_company_ids), Company.expires_at > now)
+    async with resources.create_session() as session:
+        return list(await session.scalars(query))
+
+
+async def expand_due_series(resources: Resources) -> None:
+    for company_id in await list_due_company_ids(resources):
+        try:
+            async with open_company_write(resources, company_id) as write:
+                for model in SERIES_MODELS:
+                    await expand_series(write, model, model.next_expansion_at <= write.now)
+        except Exception:
+            # One company's failure must not leave the others without tasks.
+            logger.exception("Failed to expand the series of company_id %s", company_id)
+
+
+JOBS = [PeriodicJob(expand_due_series, interval=timedelta(minutes=1))]

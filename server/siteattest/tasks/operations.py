@@ -1,5 +1,4 @@
 from typing import Literal
-from uuid import UUID
 
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
@@ -10,18 +9,11 @@ from siteattest.sync.conflicts import merge_fields
 from siteattest.sync.operation import Operation
 from siteattest.tasks.models import Task
 from siteattest.tasks.schemas import NewTask, TaskChanges
-from siteattest.tasks.service import record_former_assignee, require_assignable
+from siteattest.tasks.service import get_managed_row, record_former_assignee, require_assignable
 
 
 class TaskDeletedError(DomainError):
     code = "task_deleted"
-
-
-def get_managed_task(batch: Batch, task_id: UUID) -> Task:
-    batch.actor.require_role("manager")
-    task = batch.get_row(Task, task_id)
-    batch.actor.require_site(task.site_id)
-    return task
 
 
 class CreateTask(Operation):
@@ -53,7 +45,7 @@ class UpdateTask(Operation):
         return [(Member, task.assignee_id)] if task else []
 
     async def apply(self, batch: Batch) -> None:
-        task = get_managed_task(batch, self.entity_id)
+        task = get_managed_row(batch, Task, self.entity_id)
         if task.deleted:
             raise TaskDeletedError(f"task_id {task.id} is deleted")
         if self.payload.assignee_id:
@@ -73,8 +65,6 @@ class DeleteTask(Operation):
         return [(Task, self.entity_id)]
 
     async def apply(self, batch: Batch) -> None:
-        task = get_managed_task(batch, self.entity_id)
+        task = get_managed_row(batch, Task, self.entity_id)
         if not task.deleted:
-            task.deleted = True
-            # The server's time, so that a phone's clock cannot hide a missed task.
-            task.deleted_at = batch.write.now
+            task.mark_deleted()

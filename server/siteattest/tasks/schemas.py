@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -21,6 +21,7 @@ class TaskRow(Schema):
     photos_required: int
     status: TaskStatus
     series_id: UUID | None
+    occurrence_date: date | None
     deleted: bool
     updated_at: datetime
 

@@ -1,3 +1,4 @@
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, case, exists, update
@@ -5,13 +6,24 @@ from sqlalchemy import ColumnElement, case, exists, update
 from siteattest.database import Audience
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
+from siteattest.schedules.models import Series, Shift
 from siteattest.submissions.models import Submission, SubmissionStatus
+from siteattest.sync.batch import Batch
 from siteattest.sync.write import CompanyWrite
 from siteattest.tasks.models import Task
+
+SiteRowT = TypeVar("SiteRowT", bound=Task | Shift | Series)
 
 
 class AssigneeUnavailableError(DomainError):
     code = "assignee_unavailable"
+
+
+def get_managed_row(batch: Batch, model: type[SiteRowT], row_id: UUID) -> SiteRowT:
+    batch.actor.require_role("manager")
+    row = batch.get_row(model, row_id)
+    batch.actor.require_site(row.site_id)
+    return row
 
 
 def require_assignable(member: Member, site_id: UUID) -> None:
@@ -25,6 +37,10 @@ def record_former_assignee(task: Task, former_assignee: Member) -> None:
     """Call after `task.assignee_id` changed. It removes the task from that member's phones."""
     task.former_assignee_ids = sorted({*task.former_assignee_ids, former_assignee.id})
     former_assignee.scope_version += 1
+
+
+def build_unfinished_filter() -> ColumnElement[bool]:
+    return Task.status.in_(["open", "rejected"]) & ~Task.deleted
 
 
 def build_submission_exists(status: SubmissionStatus) -> ColumnElement[bool]:

@@ -1,0 +1,159 @@
+from datetime import date
+from typing import ClassVar, Literal, cast
+
+from sqlalchemy import select
+
+from siteattest.members.models import Member
+from siteattest.schedules.expansion import expand_series_by_id
+from siteattest.schedules.models import Occurrence, Series, ShiftSeries, TaskSeries
+from siteattest.schedules.occurrences import (
+    build_changeable_filter,
+    build_upcoming_filter,
+    cancel_occurrence,
+    merge_schedule_fields,
+)
+from siteattest.schedules.recurrence import ONE_DAY, get_local_date
+from siteattest.schedules.schemas import (
+    NewSeries,
+    NewShiftSeries,
+    NewTaskSeries,
+    SeriesChanges,
+    SeriesRange,
+    ShiftSeriesChanges,
+    TaskSeriesChanges,
+)
+from siteattest.sites.models import Site
+from siteattest.sites.service import get_schedulable_site
+from siteattest.sync.batch import Batch, Reference
+from siteattest.sync.operation import Operation
+from siteattest.sync.write import CompanyWrite
+from siteattest.tasks.service import get_managed_row, require_assignable
+
+
+async def load_selected_occurrences(
+    write: CompanyWrite, series: Series, from_date: date | None
+) -> list[tuple[date, Occurrence]]:
+    """Return the occurrence on `from_date` and the upcoming ones after it, with their dates."""
+    model = series.occurrence_model
+    is_selected = build_upcoming_filter(model, write.now) & model.occurrence_date.is_not(None)
+    if from_date is not None:
+        is_later = is_selected & (model.occurrence_date > from_date)
+        is_selected = (model.occurrence_date == from_date) | is_later
+    query = select(model.occurrence_date, model).where(
+        model.series_id == series.id, is_selected, build_changeable_filter(model)
+    )
+    return cast(list[tuple[date, Occurrence]], (await write.session.execute(query)).all())
+
+
+class CreateSeries(Operation):
+    series_model: ClassVar[type[Series]]
+    op: Literal["create"]
+    payload: NewSeries
+
+    def list_references(self) -> list[Reference]:
+        return [
+            (self.series_model, self.entity_id),
+            (Site, self.payload.site_id),
+            (Member, self.payload.member_id),
+        ]
+
+    async def apply(self, batch: Batch) -> None:
+        site = get_schedulable_site(batch, self.payload.site_id)
+        require_assignable(batch.get_row(Member, self.payload.member_id), site.id)
+        series = self.series_model(
+            id=self.entity_id,
+            company_id=site.company_id,
+            time_zone=site.time_zone,
+            **dict(self.payload),
+        )
+        batch.add_row(series)
+        batch.defer_step(expand_series_by_id, series.id)
+
+
+class UpdateSeries(Operation):
+    """Occurrences change in place, so that work recorded offline still finds its task."""
+
+    series_model: ClassVar[type[Series]]
+    op: Literal["update"]
+    payload: SeriesChanges
+
+    def list_references(self) -> list[Reference]:
+        member_id = self.payload.member_id
+        return [(self.series_model, self.entity_id), *([(Member, member_id)] if member_id else [])]
+
+    async def apply(self, batch: Batch) -> None:
+        write, from_date = batch.write, self.payload.from_date
+        series = get_managed_row(batch, self.series_model, self.entity_id)
+        if self.payload.member_id:
+            require_assignable(batch.get_row(Member, self.payload.member_id), series.site_id)
+        changes = self.payload.get_changed_values()
+        await merge_schedule_fields(write, series, changes, self.updated_at)
+
+        field_names = [name for key in changes for name in series.derived_fields.get(key, [])]
+        for occurrence_date, occurrence in await load_selected_occurrences(
+            write, series, from_date
+        ):
+            if "weekdays" in changes and occurrence_date.isoweekday() not in series.weekdays:
+                cancel_occurrence(occurrence)
+            else:
+                template = series.build_occurrence(occurrence_date)
+                values = {name: getattr(template, name) for name in field_names}
+                await merge_schedule_fields(write, occurrence, values, self.updated_at)
+
+        # The new rule can match dates that the old one did not.
+        if from_date and series.expanded_through:
+            series.expanded_through = min(series.expanded_through, from_date - ONE_DAY)
+        else:
+            series.expanded_through = None
+        batch.defer_step(expand_series_by_id, series.id)
+
+
+class EndSeries(Operation):
+    series_model: ClassVar[type[Series]]
+    op: Literal["delete"]
+    payload: SeriesRange
+
+    def list_references(self) -> list[Reference]:
+        return [(self.series_model, self.entity_id)]
+
+    async def apply(self, batch: Batch) -> None:
+        write, from_date = batch.write, self.payload.from_date
+        series = get_managed_row(batch, self.series_model, self.entity_id)
+        for _, occurrence in await load_selected_occurrences(write, series, from_date):
+            cancel_occurrence(occurrence)
+        last_date = (from_date or get_local_date(write.now, series.time_zone)) - ONE_DAY
+        series.ends_on = min(series.ends_on or date.max, last_date)
+
+
+class CreateTaskSeries(CreateSeries):
+    series_model = TaskSeries
+    entity: Literal["taskSeries"]
+    payload: NewTaskSeries
+
+
+class UpdateTaskSeries(UpdateSeries):
+    series_model = TaskSeries
+    entity: Literal["taskSeries"]
+    payload: TaskSeriesChanges
+
+
+class EndTaskSeries(EndSeries):
+    series_model = TaskSeries
+    entity: Literal["taskSeries"]
+
+
+class CreateShiftSeries(CreateSeries):
+    series_model = ShiftSeries
+    entity: Literal["shiftSeries"]
+    payload: NewShiftSeries
+
+
+class UpdateShiftSeries(UpdateSeries):
+    series_model = ShiftSeries
+    entity: Literal["shiftSeries"]
+    payload: ShiftSeriesChanges
+
+
+class EndShiftSeries(EndSeries):
+    series_model = ShiftSeries
+    entity: Literal["shiftSeries"]
