@@ -294,6 +294,188 @@ def upgrade() -> None:
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
+        "shift_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("expanded_through", sa.Date(), nullable=True),
+        sa.Column("next_expansion_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_updated_at", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_shift_series_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_shift_series_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_shift_series_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_series")),
+    )
+    op.create_index(
+        op.f("ix_shift_series_company_id_revision"),
+        "shift_series",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_shift_series_member_id"), "shift_series", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_shift_series_next_expansion_at"),
+        "shift_series",
+        ["next_expansion_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_shift_series_site_id"), "shift_series", ["site_id"], unique=False)
+    op.create_table(
+        "task_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("due_time", sa.Time(), nullable=False),
+        sa.Column("photos_required", sa.Integer(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("expanded_through", sa.Date(), nullable=True),
+        sa.Column("next_expansion_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_updated_at", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "photos_required BETWEEN 1 AND 5", name=op.f("ck_task_series_photos_required")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_task_series_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_task_series_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_task_series_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_series")),
+    )
+    op.create_index(
+        op.f("ix_task_series_company_id_revision"),
+        "task_series",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_task_series_member_id"), "task_series", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_task_series_next_expansion_at"), "task_series", ["next_expansion_at"], unique=False
+    )
+    op.create_index(op.f("ix_task_series_site_id"), "task_series", ["site_id"], unique=False)
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("field_updated_at", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_shifts_period")),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_shifts_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_shifts_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"],
+            ["shift_series.id"],
+            name=op.f("fk_shifts_series_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_shifts_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_company_id_revision"), "shifts", ["company_id", "revision"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shifts_company_id_starts_at"), "shifts", ["company_id", "starts_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shifts_member_id_starts_at"), "shifts", ["member_id", "starts_at"], unique=False
+    )
+    op.create_index(op.f("ix_shifts_starts_at"), "shifts", ["starts_at"], unique=False)
+    op.create_index(
+        "uq_shifts_occurrence",
+        "shifts",
+        ["series_id", "occurrence_date"],
+        unique=True,
+        postgresql_where=sa.text("series_id IS NOT NULL"),
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -327,6 +509,14 @@ def upgrade() -> None:
             ["company_id"],
             ["companies.id"],
             name=op.f("fk_tasks_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_id"],
+            ["task_series.id"],
+            name=op.f("fk_tasks_series_id"),
             ondelete="CASCADE",
             initially="DEFERRED",
             deferrable=True,
@@ -496,6 +686,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_company_id_due_at"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id_due_at"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(
+        "uq_shifts_occurrence",
+        table_name="shifts",
+        postgresql_where=sa.text("series_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_shifts_starts_at"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_member_id_starts_at"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_company_id_starts_at"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_company_id_revision"), table_name="shifts")
+    op.drop_table("shifts")
+    op.drop_index(op.f("ix_task_series_site_id"), table_name="task_series")
+    op.drop_index(op.f("ix_task_series_next_expansion_at"), table_name="task_series")
+    op.drop_index(op.f("ix_task_series_member_id"), table_name="task_series")
+    op.drop_index(op.f("ix_task_series_company_id_revision"), table_name="task_series")
+    op.drop_table("task_series")
+    op.drop_index(op.f("ix_shift_series_site_id"), table_name="shift_series")
+    op.drop_index(op.f("ix_shift_series_next_expansion_at"), table_name="shift_series")
+    op.drop_index(op.f("ix_shift_series_member_id"), table_name="shift_series")
+    op.drop_index(op.f("ix_shift_series_company_id_revision"), table_name="shift_series")
+    op.drop_table("shift_series")
     op.drop_index(
         "ix_shift_alerts_open",
         table_name="shift_alerts",
