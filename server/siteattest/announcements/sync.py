@@ -1,5 +1,26 @@
+from siteattest.announcements.models import Announcement, AnnouncementRead
+from siteattest.announcements.operations import CreateAnnouncement, MarkAnnouncementRead
+from siteattest.announcements.schemas import AnnouncementReadRow, AnnouncementRow
+from siteattest.announcements.service import select_recent_ids
 from siteattest.sync.operation import Operation
 from siteattest.sync.tables import SyncTable
 
-TABLES: list[SyncTable] = []
-OPERATIONS: list[type[Operation]] = []
+TABLES = [
+    SyncTable(
+        Announcement,
+        AnnouncementRow,
+        build_scope=lambda actor: Announcement.company_id == actor.company_id,
+        list_snapshot_filters=lambda working_set: [
+            Announcement.id.in_(select_recent_ids(working_set.actor.company_id))
+        ],
+    ),
+    SyncTable(
+        AnnouncementRead,
+        AnnouncementReadRow,
+        build_scope=lambda actor: AnnouncementRead.member_id == actor.member_id,
+        list_snapshot_filters=lambda working_set: [
+            AnnouncementRead.announcement_id.in_(select_recent_ids(working_set.actor.company_id))
+        ],
+    ),
+]
+OPERATIONS: list[type[Operation]] = [CreateAnnouncement, MarkAnnouncementRead]
