@@ -118,6 +118,45 @@ def upgrade() -> None:
         op.f("ix_sites_company_id_revision"), "sites", ["company_id", "revision"], unique=False
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["members.id"],
+            name=op.f("fk_announcements_author_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_announcements_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_company_id_revision"),
+        "announcements",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_announcements_company_id_sent_at_id"),
+        "announcements",
+        ["company_id", "sent_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "applied_operations",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("operation_id", sa.Uuid(), nullable=False),
@@ -410,6 +449,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_task_series_site_id"), "task_series", ["site_id"], unique=False)
     op.create_table(
+        "announcement_reads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"],
+            ["announcements.id"],
+            name=op.f("fk_announcement_reads_announcement_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_announcement_reads_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_announcement_reads_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcement_reads")),
+        sa.UniqueConstraint(
+            "announcement_id",
+            "member_id",
+            name=op.f("uq_announcement_reads_announcement_id_member_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_announcement_reads_member_id_revision"),
+        "announcement_reads",
+        ["member_id", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -696,6 +779,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shifts_company_id_starts_at"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_company_id_revision"), table_name="shifts")
     op.drop_table("shifts")
+    op.drop_index(op.f("ix_announcement_reads_member_id_revision"), table_name="announcement_reads")
+    op.drop_table("announcement_reads")
     op.drop_index(op.f("ix_task_series_site_id"), table_name="task_series")
     op.drop_index(op.f("ix_task_series_next_expansion_at"), table_name="task_series")
     op.drop_index(op.f("ix_task_series_member_id"), table_name="task_series")
@@ -724,6 +809,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_member_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("applied_operations")
+    op.drop_index(op.f("ix_announcements_company_id_sent_at_id"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_company_id_revision"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_sites_company_id_revision"), table_name="sites")
     op.drop_table("sites")
     op.drop_index(
