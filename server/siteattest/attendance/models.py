@@ -61,6 +61,9 @@ class CheckIn(CompanyModel, kw_only=True):
     def get_audience(self) -> Audience:
         return Audience(member_ids={self.member_id}, reviewer_site_ids={self.site_id})
 
+    def get_reviewers(self) -> Audience:
+        return Audience(reviewer_site_ids={self.site_id})
+
 
 class ShiftAlert(CompanyModel, kw_only=True):
     """A shift that had no check-in 30 minutes after its start."""
@@ -71,10 +74,10 @@ class ShiftAlert(CompanyModel, kw_only=True):
         Index("ix_shift_alerts_open", "company_id", postgresql_where=text("resolved_at IS NULL")),
     )
 
-    shift_id: Mapped[UUID] = mapped_column(unique=True)
+    shift_id: Mapped[UUID] = mapped_column(build_foreign_key("shifts.id"), unique=True)
     member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
     site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
-    start_at: Mapped[datetime]
+    starts_at: Mapped[datetime]
     # When any phone of the member last synced. Null when none is signed in.
     phone_synced_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None] = mapped_column(default=None)
