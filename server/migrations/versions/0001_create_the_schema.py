@@ -282,57 +282,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("out_at IS NULL"),
     )
     op.create_table(
-        "shift_alerts",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("company_id", sa.Uuid(), nullable=False),
-        sa.Column("shift_id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("site_id", sa.Uuid(), nullable=False),
-        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("phone_synced_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("revision", sa.BigInteger(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["company_id"],
-            ["companies.id"],
-            name=op.f("fk_shift_alerts_company_id"),
-            ondelete="CASCADE",
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["member_id"],
-            ["members.id"],
-            name=op.f("fk_shift_alerts_member_id"),
-            ondelete="CASCADE",
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["site_id"],
-            ["sites.id"],
-            name=op.f("fk_shift_alerts_site_id"),
-            ondelete="CASCADE",
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_alerts")),
-        sa.UniqueConstraint("shift_id", name=op.f("uq_shift_alerts_shift_id")),
-    )
-    op.create_index(
-        op.f("ix_shift_alerts_company_id_revision"),
-        "shift_alerts",
-        ["company_id", "revision"],
-        unique=False,
-    )
-    op.create_index(
-        "ix_shift_alerts_open",
-        "shift_alerts",
-        ["company_id"],
-        unique=False,
-        postgresql_where=sa.text("resolved_at IS NULL"),
-    )
-    op.create_table(
         "shift_series",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -631,6 +580,65 @@ def upgrade() -> None:
         postgresql_where=sa.text("series_id IS NOT NULL"),
     )
     op.create_table(
+        "shift_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_shift_alerts_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_shift_alerts_member_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"],
+            ["shifts.id"],
+            name=op.f("fk_shift_alerts_shift_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_shift_alerts_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_alerts")),
+        sa.UniqueConstraint("shift_id", name=op.f("uq_shift_alerts_shift_id")),
+    )
+    op.create_index(
+        op.f("ix_shift_alerts_company_id_revision"),
+        "shift_alerts",
+        ["company_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shift_alerts_open",
+        "shift_alerts",
+        ["company_id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_table(
         "submissions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -763,6 +771,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submissions_company_id_captured_at_id"), table_name="submissions")
     op.drop_table("submissions")
     op.drop_index(
+        "ix_shift_alerts_open",
+        table_name="shift_alerts",
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_shift_alerts_company_id_revision"), table_name="shift_alerts")
+    op.drop_table("shift_alerts")
+    op.drop_index(
         "uq_tasks_occurrence", table_name="tasks", postgresql_where=sa.text("series_id IS NOT NULL")
     )
     op.drop_index(op.f("ix_tasks_company_id_revision"), table_name="tasks")
@@ -791,13 +806,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shift_series_member_id"), table_name="shift_series")
     op.drop_index(op.f("ix_shift_series_company_id_revision"), table_name="shift_series")
     op.drop_table("shift_series")
-    op.drop_index(
-        "ix_shift_alerts_open",
-        table_name="shift_alerts",
-        postgresql_where=sa.text("resolved_at IS NULL"),
-    )
-    op.drop_index(op.f("ix_shift_alerts_company_id_revision"), table_name="shift_alerts")
-    op.drop_table("shift_alerts")
     op.drop_index(
         "ix_check_ins_open", table_name="check_ins", postgresql_where=sa.text("out_at IS NULL")
     )
