@@ -282,6 +282,45 @@ def upgrade() -> None:
         postgresql_where=sa.text("out_at IS NULL"),
     )
     op.create_table(
+        "proof_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_proof_links_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"],
+            ["members.id"],
+            name=op.f("fk_proof_links_creator_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"],
+            ["sites.id"],
+            name=op.f("fk_proof_links_site_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_proof_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_proof_links_token_hash")),
+    )
+    op.create_index(op.f("ix_proof_links_company_id"), "proof_links", ["company_id"], unique=False)
+    op.create_table(
         "shift_series",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -806,6 +845,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shift_series_member_id"), table_name="shift_series")
     op.drop_index(op.f("ix_shift_series_company_id_revision"), table_name="shift_series")
     op.drop_table("shift_series")
+    op.drop_index(op.f("ix_proof_links_company_id"), table_name="proof_links")
+    op.drop_table("proof_links")
     op.drop_index(
         "ix_check_ins_open", table_name="check_ins", postgresql_where=sa.text("out_at IS NULL")
     )
