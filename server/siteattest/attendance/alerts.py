@@ -48,6 +48,7 @@ def select_unattended_shifts(now: datetime) -> Select[Shift]:
         select(Shift)
         .join(Company, Company.id == Shift.company_id)
         .join(Site, Site.id == Shift.site_id)
+        .join(Member, Member.id == Shift.member_id)
         .where(
             Shift.starts_at.between(now - MAX_ALERT_AGE, now - ALERT_DELAY),
             # Leaves time for the job to run on a shift that is no longer than the delay.
@@ -55,6 +56,7 @@ def select_unattended_shifts(now: datetime) -> Select[Shift]:
             Company.expires_at > now,
             ~Shift.deleted,
             ~Site.archived,
+            Member.active,
             ~SHIFT_HAS_CHECK_IN,
             ~exists().where(ShiftAlert.shift_id == Shift.id),
         )
@@ -92,7 +94,6 @@ async def refresh_open_alerts(write: CompanyWrite) -> None:
 async def raise_due_alerts(write: CompanyWrite) -> None:
     query = (
         select_unattended_shifts(write.now)
-        .join(Member, Member.id == Shift.member_id)
         .add_columns(Site, Member.name, PHONE_SYNCED_AT)
         .where(Shift.company_id == write.company_id)
     )

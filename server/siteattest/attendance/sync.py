@@ -1,4 +1,5 @@
 from siteattest.attendance.corrections import CorrectCheckIn, CreateManualEntry
+from siteattest.attendance.hours import IS_UNCONFIRMED
 from siteattest.attendance.models import CheckIn, ShiftAlert
 from siteattest.attendance.operations import CreateCheckIn, EstimateCheckOut, RecordCheckOut
 from siteattest.attendance.schemas import CheckInRow, ShiftAlertRow
@@ -6,11 +7,15 @@ from siteattest.attendance.scope import build_alert_scope, build_check_in_scope
 from siteattest.sync.operation import Operation
 from siteattest.sync.tables import Filter, SyncTable, WorkingSet
 
+# Unconfirmed hours stay on the phone until the following month's payroll is done.
+UNCONFIRMED_DAY_COUNT = 62
+
 
 def list_check_in_snapshot_filters(working_set: WorkingSet) -> list[Filter]:
     actor = working_set.actor
     filters: list[Filter] = [
         CheckIn.out_at.is_(None),
+        IS_UNCONFIRMED & working_set.build_range(CheckIn.in_at, UNCONFIRMED_DAY_COUNT, 1),
         (CheckIn.member_id == actor.member_id) & working_set.build_own_range(CheckIn.in_at),
     ]
     if actor.has_role("supervisor"):

@@ -141,3 +141,12 @@ async def test_expired_company_gets_no_alert(factory, resources, team):
     await update_shift_alerts(resources)
 
     assert await load_open_alerts(factory, team) == []
+
+
+async def test_deactivated_members_shift_gets_no_alert(factory, resources, team):
+    await create_shift(factory, team)
+    await factory.update(team.staff.member, active=False)
+
+    await update_shift_alerts(resources)
+
+    assert await load_open_alerts(factory, team) == []

@@ -56,3 +56,11 @@ async def test_snapshot_holds_an_old_open_check_in_but_no_old_closed_one(team):
     open_item = await record_check_in(team.staff, team.site, get_time_ago(days=20))
 
     assert list(await team.supervisor.pull_rows("checkIns")) == [open_item["entityId"]]
+
+
+async def test_snapshot_holds_old_unconfirmed_hours(team):
+    item = await record_check_in(
+        team.staff, team.site, get_time_ago(days=30), get_time_ago(days=29)
+    )
+
+    assert list(await team.manager.pull_rows("checkIns")) == [item["entityId"]]
