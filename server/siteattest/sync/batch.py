@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, literal, select
+from sqlalchemy import ColumnElement, Uuid, any_, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from siteattest.database import CompanyModel
@@ -15,6 +15,7 @@ from siteattest.sync.write import MemberWrite
 
 RowT = TypeVar("RowT", bound=CompanyModel)
 Reference = tuple[type[CompanyModel], UUID]
+RowFilter = tuple[type[CompanyModel], ColumnElement[bool]]
 DeferredStep = Callable[[MemberWrite, set[UUID]], Awaitable[None]]
 
 
@@ -37,6 +38,20 @@ class Batch:
             query = select(model).where(model.id == any_(literal(row_ids, ARRAY(Uuid))))
             for row in await self.write.session.scalars(query):
                 self._rows[model, row.id] = row
+
+    async def load_matching_rows(self, row_filters: Iterable[RowFilter]) -> None:
+        conditions_by_model: dict[type[CompanyModel], list[ColumnElement[bool]]] = defaultdict(list)
+        for model, condition in row_filters:
+            conditions_by_model[model].append(condition)
+        for model, conditions in conditions_by_model.items():
+            query = select(model).where(model.company_id == self.actor.company_id, or_(*conditions))
+            for row in await self.write.session.scalars(query):
+                self._rows[model, row.id] = row
+
+    def list_rows(self, model: type[RowT]) -> list[RowT]:
+        """Return the company's rows of `model` that this batch has loaded or added."""
+        rows = [row for row in self._rows.values() if isinstance(row, model)]
+        return [row for row in rows if row.company_id == self.actor.company_id]
 
     def find_row(self, model: type[RowT], row_id: UUID) -> RowT | None:
         """`row_id` must have been loaded. Another company's row counts as missing."""

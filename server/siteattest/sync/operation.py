@@ -4,7 +4,7 @@ from uuid import UUID
 from siteattest.auth.access import require_active_member, require_subscription
 from siteattest.auth.actor import Actor
 from siteattest.schemas import Instant, Schema
-from siteattest.sync.batch import Batch, Reference
+from siteattest.sync.batch import Batch, Reference, RowFilter
 
 
 class Operation(Schema):
@@ -23,6 +23,10 @@ class Operation(Schema):
 
     def list_indirect_references(self, batch: Batch) -> list[Reference]:
         """Return further rows to load, whose ids are in the rows of `list_references`."""
+        return []
+
+    def list_row_filters(self, batch: Batch) -> list[RowFilter]:
+        """Return conditions for further rows to load, which `Batch.list_rows` then holds."""
         return []
 
     def require_access(self, actor: Actor) -> None:

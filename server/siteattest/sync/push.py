@@ -60,6 +60,9 @@ async def apply_items(write: MemberWrite, request: PushRequest) -> list[ItemResu
     await batch.load_rows(
         row for item in operations for row in item.list_indirect_references(batch)
     )
+    await batch.load_matching_rows(
+        row for item in operations for row in item.list_row_filters(batch)
+    )
 
     results: list[ItemResult] = []
     applied_ids = set(previous_ids)
