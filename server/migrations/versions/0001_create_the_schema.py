@@ -25,6 +25,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
     op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_email"), "email_codes", ["email"], unique=False)
+    op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("recipient", sa.Text(), nullable=False),
@@ -177,6 +187,7 @@ def upgrade() -> None:
         sa.Column("refresh_token_hash", sa.Text(), nullable=False),
         sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("code_redeemed_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["member_id"],
             ["members.id"],
@@ -281,6 +292,39 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("out_at IS NULL"),
     )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("site_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_invites_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"],
+            ["members.id"],
+            name=op.f("fk_invites_inviter_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index(op.f("ix_invites_company_id"), "invites", ["company_id"], unique=False)
+    op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(op.f("ix_invites_inviter_id"), "invites", ["inviter_id"], unique=False)
     op.create_table(
         "proof_links",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -847,6 +891,10 @@ def downgrade() -> None:
     op.drop_table("shift_series")
     op.drop_index(op.f("ix_proof_links_company_id"), table_name="proof_links")
     op.drop_table("proof_links")
+    op.drop_index(op.f("ix_invites_inviter_id"), table_name="invites")
+    op.drop_index(op.f("ix_invites_email"), table_name="invites")
+    op.drop_index(op.f("ix_invites_company_id"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(
         "ix_check_ins_open", table_name="check_ins", postgresql_where=sa.text("out_at IS NULL")
     )
@@ -871,4 +919,6 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_outbox_mails_next_attempt_at"), table_name="outbox_mails")
     op.drop_table("outbox_mails")
+    op.drop_index(op.f("ix_email_codes_email"), table_name="email_codes")
+    op.drop_table("email_codes")
     op.drop_table("companies")
