@@ -3,6 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import datetime
+from unicodedata import normalize
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -81,6 +82,11 @@ async def load_days(session: AsyncSession, scope: ReportScope) -> list[DayCounts
     return days
 
 
+def get_sort_key(row: ReportRow) -> str:
+    """Decomposed, so that an accented letter sorts with its base letter."""
+    return normalize("NFKD", row.name).casefold()
+
+
 async def compute_summary(session: AsyncSession, scope: ReportScope) -> ReportSummary:
     now = get_now()
     aggregates = await load_aggregates(session, scope, now)
@@ -106,8 +112,8 @@ async def compute_summary(session: AsyncSession, scope: ReportScope) -> ReportSu
         generated_on=now.astimezone(ZoneInfo(scope.company.time_zone)).date(),
         totals=aggregates[None].build_figures(),
         days=await load_days(session, scope),
-        sites=sorted(site_rows, key=lambda row: row.name.casefold()),
-        members=sorted(member_rows, key=lambda row: row.name.casefold()),
+        sites=sorted(site_rows, key=get_sort_key),
+        members=sorted(member_rows, key=get_sort_key),
         has_month_ended=now >= scope.ends_at,
         unsynced_members=[UnsyncedMember.model_validate(row) for row in unsynced_members],
     )

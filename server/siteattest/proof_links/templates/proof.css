@@ -33,14 +33,14 @@ body {
   border-top: 6px solid #62c268;
   background: var(--page);
   color: var(--text);
-  font: 1rem/1.45 'Noto Sans', system-ui, sans-serif;
+  font: 1rem/1.45 system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
 header,
 main,
 footer {
-  max-width: 60rem;
+  max-width: 52rem;
   margin: 0 auto;
   padding: 0 1rem;
 }
@@ -139,7 +139,6 @@ dd {
 
 .tasks {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 24rem), 1fr));
   gap: 0.625rem;
 }
 
@@ -166,7 +165,7 @@ article {
 
 .photos {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(7.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(5.5rem, 17vw, 10rem), 1fr));
   gap: 0.5rem;
   margin-top: 0.75rem;
 }

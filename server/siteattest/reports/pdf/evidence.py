@@ -1,6 +1,5 @@
 """One site's proof of service as a PDF. It shows the same facts as the proof page."""
 
-from io import BytesIO
 from itertools import zip_longest
 from pathlib import Path
 
@@ -33,21 +32,21 @@ def build_status_label(status: ProofStatus, copy: ReportCopy) -> Flowable:
     return build_paragraph(copy.task_statuses[status], style)
 
 
-def build_photo_cell(photo: ProofPhoto, storage: PhotoStorage, copy: ReportCopy) -> list[Flowable]:
-    content = BytesIO(storage.read_thumbnail(photo.sha256))
+def build_photo_cell(photo: ProofPhoto, directory: Path, copy: ReportCopy) -> list[Flowable]:
+    path = str(directory / f"{photo.id}.jpg")
     return [
-        Image(content, PHOTO_EDGE, PHOTO_EDGE, kind="proportional", hAlign="LEFT"),
+        Image(path, PHOTO_EDGE, PHOTO_EDGE, kind="proportional", hAlign="LEFT"),
         Spacer(0, 2),
         build_paragraph(copy.format_day_and_time(photo.taken_at), layout.CAPTION),
     ]
 
 
-def build_task_table(task: ProofTask, storage: PhotoStorage, copy: ReportCopy) -> Table:
+def build_task_table(task: ProofTask, directory: Path, copy: ReportCopy) -> Table:
     title = [
         build_paragraph(task.title, layout.STRONG),
         build_paragraph(copy.due_at.format(time=f"{task.due_at:%H:%M}"), layout.CAPTION),
     ]
-    photo_cells = [build_photo_cell(photo, storage, copy) for photo in task.photos]
+    photo_cells = [build_photo_cell(photo, directory, copy) for photo in task.photos]
     photo_rows = zip_longest(*[iter(photo_cells)] * PHOTOS_PER_ROW, fillvalue="")
     return Table(
         [[title, "", "", build_status_label(task.status, copy)], *map(list, photo_rows)],
@@ -70,6 +69,12 @@ def build_task_table(task: ProofTask, storage: PhotoStorage, copy: ReportCopy) -
 def write_evidence_pdf(
     output_path: Path, proof: Proof, storage: PhotoStorage, copy: ReportCopy
 ) -> None:
+    """The directory of `output_path` must be temporary: it also receives the thumbnails."""
+    # ReportLab copies a JPEG file as it is, but decodes a JPEG stream and keeps its pixels.
+    directory = output_path.parent
+    for task in proof.tasks:
+        for photo in task.photos:
+            (directory / f"{photo.id}.jpg").write_bytes(storage.read_thumbnail(photo.sha256))
     period = copy.format_period(proof.start_date, proof.end_date)
     counts = {
         copy.task_statuses[status]: copy.format_number(count)
@@ -83,7 +88,7 @@ def write_evidence_pdf(
         build_paragraph(copy.proof_note.format(time_zone=proof.time_zone), layout.CAPTION),
     ]
     for day, tasks in proof.group_tasks_by_day().items():
-        first_table, *other_tables = (build_task_table(task, storage, copy) for task in tasks)
+        first_table, *other_tables = (build_task_table(task, directory, copy) for task in tasks)
         heading = build_paragraph(copy.format_weekday_and_date(day), layout.HEADING)
         story += [KeepTogether([heading, first_table]), *other_tables]
     if not proof.tasks:
