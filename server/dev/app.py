@@ -3,7 +3,7 @@
 from starlette.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
-from dev import fixtures, mail
+from dev import billing, fixtures, mail
 from dev.settings import DevSettings
 from siteattest.app import create_app
 
@@ -15,6 +15,7 @@ def create_dev_app() -> ASGIApp:
     if settings.environment != "development":
         raise RuntimeError("The dev routes bypass authentication: ENVIRONMENT must be development")
     app = create_app(settings)
+    app.include_router(billing.router)
     app.include_router(fixtures.router)
     app.include_router(mail.router)
     # Wrapping the app, unlike `add_middleware`, adds the headers to a 500 response too.

@@ -100,6 +100,33 @@ def upgrade() -> None:
         postgresql_where=sa.text("active"),
     )
     op.create_table(
+        "orders",
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Text(), nullable=False),
+        sa.Column("monthly_price_usd", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["company_id"],
+            ["companies.id"],
+            name=op.f("fk_orders_company_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_orders")),
+    )
+    op.create_index(op.f("ix_orders_company_id"), "orders", ["company_id"], unique=False)
+    op.create_index(
+        "uq_orders_pending",
+        "orders",
+        ["company_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -911,6 +938,11 @@ def downgrade() -> None:
     op.drop_table("announcements")
     op.drop_index(op.f("ix_sites_company_id_revision"), table_name="sites")
     op.drop_table("sites")
+    op.drop_index(
+        "uq_orders_pending", table_name="orders", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_orders_company_id"), table_name="orders")
+    op.drop_table("orders")
     op.drop_index(
         "uq_members_active_user", table_name="members", postgresql_where=sa.text("active")
     )
