@@ -7,15 +7,19 @@ from pathlib import Path
 from sqlalchemy import select
 
 from dev.logins import build_demo_user
+from dev.seed.announcements import add_announcements
 from dev.seed.context import HISTORY_DAY_COUNT, SeedContext
 from dev.seed.directory import COMPANY_NAME, PEOPLE, SITES, TIME_ZONE
+from dev.seed.shifts import add_shifts
 from dev.seed.tasks import add_tasks
+from siteattest.attendance.jobs import update_shift_alerts
 from siteattest.clock import get_now
 from siteattest.companies.models import Company
 from siteattest.companies.service import TRIAL_DURATION
 from siteattest.members.models import Member
 from siteattest.photos.storage import PhotoStorage
 from siteattest.resources import Resources
+from siteattest.schedules.jobs import expand_due_series
 from siteattest.sites.models import Site
 
 DEMO_PHOTO_DIRECTORY = Path(__file__).parents[3] / "dev" / "demo-photos"
@@ -79,4 +83,9 @@ async def seed_demo_company(resources: Resources) -> None:
             return
         context = build_context(resources.settings.photo_directory, get_now())
         add_tasks(context)
+        add_shifts(context)
+        add_announcements(context)
         session.add_all(context.rows)
+    # The worker would do this too, but only after the first phone has synced.
+    await expand_due_series(resources)
+    await update_shift_alerts(resources)
