@@ -15,6 +15,7 @@ from siteattest.companies.service import build_trial_company
 from siteattest.errors import DomainError
 from siteattest.invites.redemption import get_pending_invite, redeem_invite
 from siteattest.members.models import Member
+from siteattest.members.service import propagate_access_change
 from siteattest.resources import Resources
 from siteattest.settings import Settings
 from siteattest.sync.write import open_company_write
@@ -89,7 +90,9 @@ async def join_company(resources: Resources, user: User, name: str, code: str) -
         invite = await get_pending_invite(session, resources.settings, code)
     async with open_company_write(resources, invite.company_id) as write:
         member = await redeem_invite(write, code, user.id, name)
-        return await complete_signup(write.session, resources.settings, user, member)
+        response = await complete_signup(write.session, resources.settings, user, member)
+        await propagate_access_change(write, member)
+        return response
 
 
 async def sign_up_user(

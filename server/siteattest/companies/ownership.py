@@ -7,9 +7,13 @@ from sqlalchemy import delete, select
 
 from siteattest.auth.account import delete_user, get_user
 from siteattest.companies.models import Company
-from siteattest.invites.service import revoke_unauthorized_invites
 from siteattest.members.models import Member
-from siteattest.members.service import MemberUnavailableError, get_managed_member, set_role
+from siteattest.members.service import (
+    MemberUnavailableError,
+    get_managed_member,
+    propagate_access_change,
+    set_role,
+)
 from siteattest.photos.storage import PhotoStorage
 from siteattest.sites.models import Site
 from siteattest.sync.write import MemberWrite
@@ -28,7 +32,8 @@ async def transfer_ownership(write: MemberWrite, member_id: UUID) -> None:
     set_role(new_owner, "owner")
     set_role(former_owner, "manager")
     former_owner.set_site_ids(set(site_ids))
-    await revoke_unauthorized_invites(write, former_owner)
+    await propagate_access_change(write, new_owner)
+    await propagate_access_change(write, former_owner)
 
 
 async def delete_company_rows(write: MemberWrite) -> None:

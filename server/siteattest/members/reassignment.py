@@ -1,47 +1,37 @@
-"""Handing a member's open tasks to another member."""
+"""Handing a member's work to a successor."""
 
-from sqlalchemy import ColumnElement, and_, func, select
+from uuid import UUID
+
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from siteattest.auth.actor import Actor
 from siteattest.clock import get_now
 from siteattest.members.models import Member
-from siteattest.members.schemas import OpenTaskSummary
-from siteattest.sync.conflicts import merge_fields
+from siteattest.members.permissions import require_manageable
+from siteattest.members.service import get_company_member
+from siteattest.schedules.reassignment import reassign_member_work
 from siteattest.sync.write import MemberWrite
 from siteattest.tasks.models import Task
-from siteattest.tasks.service import AssigneeUnavailableError, record_former_assignee
+from siteattest.tasks.service import AssigneeUnavailableError, build_unfinished_filter
 
 
-def build_open_task_filter(actor: Actor, member: Member) -> ColumnElement[bool]:
-    """A past occurrence of a series stays with the member who missed it."""
-    return and_(
+async def count_open_tasks(session: AsyncSession, actor: Actor, member: Member) -> int:
+    """Count the tasks that `hand_over_work` would move."""
+    query = select(func.count()).where(
         Task.assignee_id == member.id,
-        Task.status.in_(["open", "rejected"]),
-        ~Task.deleted,
+        build_unfinished_filter(),
         Task.series_id.is_(None) | (Task.due_at > get_now()),
         actor.build_site_filter(Task.site_id),
     )
+    return (await session.scalars(query)).one()
 
 
-async def summarize_open_tasks(
-    session: AsyncSession, actor: Actor, member: Member
-) -> OpenTaskSummary:
-    query = select(Task.site_id, func.count()).where(build_open_task_filter(actor, member))
-    rows = (await session.execute(query.group_by(Task.site_id))).all()
-    return OpenTaskSummary(
-        task_count=sum(task_count for _, task_count in rows),
-        site_ids=[site_id for site_id, _ in rows],
-    )
-
-
-async def move_open_tasks(write: MemberWrite, former_assignee: Member, assignee: Member) -> int:
-    """Move the tasks at the sites that `assignee` has, and return their count."""
-    if not assignee.active or assignee is former_assignee:
-        raise AssigneeUnavailableError(f"member_id {assignee.id} is not another active member")
-    query = select(Task).where(build_open_task_filter(write.actor, former_assignee))
-    tasks = [task for task in await write.session.scalars(query) if assignee.has_site(task.site_id)]
-    for task in tasks:
-        merge_fields(task, {"assignee_id": assignee.id}, write.now)
-        record_former_assignee(task, former_assignee)
-    return len(tasks)
+async def hand_over_work(write: MemberWrite, member: Member, successor_id: UUID) -> None:
+    successor = await get_company_member(write.session, write.actor, successor_id)
+    if not successor.active or successor is member:
+        raise AssigneeUnavailableError(f"successor_id {successor_id} is not another active member")
+    # The successor gains the sites of the work, all of which the actor has.
+    if successor.id != write.actor.member_id:
+        require_manageable(write.actor, successor.role, site_ids=())
+    await reassign_member_work(write, member, successor)

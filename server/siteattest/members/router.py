@@ -6,13 +6,13 @@ from siteattest.auth.dependencies import CurrentActor, CurrentWrite
 from siteattest.companies.models import Company
 from siteattest.invites.schemas import InviteRow
 from siteattest.invites.service import list_managed_invites
-from siteattest.members.reassignment import move_open_tasks, summarize_open_tasks
+from siteattest.members.reassignment import count_open_tasks, hand_over_work
 from siteattest.members.schemas import (
+    Deactivation,
     MemberChanges,
-    OpenTaskSummary,
     PeopleResponse,
     Reassignment,
-    ReassignmentResult,
+    WorkSummary,
 )
 from siteattest.members.seats import count_used_seats
 from siteattest.members.service import (
@@ -46,8 +46,11 @@ async def update_member(member_id: UUID, body: MemberChanges, write: CurrentWrit
 
 
 @router.post("/members/{member_id}/deactivate", status_code=204)
-async def deactivate_member(member_id: UUID, write: CurrentWrite) -> None:
-    await end_membership(write, await get_managed_member(write, member_id))
+async def deactivate_member(member_id: UUID, body: Deactivation, write: CurrentWrite) -> None:
+    member = await get_managed_member(write, member_id)
+    if body.successor_id:
+        await hand_over_work(write, member, body.successor_id)
+    await end_membership(write, member)
 
 
 @router.post("/members/{member_id}/reactivate", status_code=204)
@@ -55,18 +58,15 @@ async def reactivate_member(member_id: UUID, write: CurrentWrite) -> None:
     await restore_member(write, await get_managed_member(write, member_id))
 
 
-@router.get("/members/{member_id}/open-tasks")
-async def get_open_task_summary(
+@router.get("/members/{member_id}/work")
+async def get_work_summary(
     member_id: UUID, actor: CurrentActor, session: DatabaseSession
-) -> OpenTaskSummary:
+) -> WorkSummary:
     member = await get_company_member(session, actor, member_id)
-    return await summarize_open_tasks(session, actor, member)
+    return WorkSummary(open_task_count=await count_open_tasks(session, actor, member))
 
 
-@router.post("/members/{member_id}/open-tasks/reassign")
-async def reassign_open_tasks(
-    member_id: UUID, body: Reassignment, write: CurrentWrite
-) -> ReassignmentResult:
-    former_assignee = await get_company_member(write.session, write.actor, member_id)
-    assignee = await get_company_member(write.session, write.actor, body.assignee_id)
-    return ReassignmentResult(task_count=await move_open_tasks(write, former_assignee, assignee))
+@router.post("/members/{member_id}/work/reassign", status_code=204)
+async def reassign_work(member_id: UUID, body: Reassignment, write: CurrentWrite) -> None:
+    member = await get_company_member(write.session, write.actor, member_id)
+    await hand_over_work(write, member, body.successor_id)

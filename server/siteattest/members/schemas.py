@@ -24,14 +24,13 @@ class MemberChanges(Schema):
     removed_site_ids: set[UUID] = Field(default_factory=set, max_length=MAX_SITE_COUNT)
 
 
-class OpenTaskSummary(Schema):
-    task_count: int
-    site_ids: list[UUID]
+class WorkSummary(Schema):
+    open_task_count: int
 
 
 class Reassignment(Schema):
-    assignee_id: UUID
+    successor_id: UUID
 
 
-class ReassignmentResult(Schema):
-    task_count: int
+class Deactivation(Schema):
+    successor_id: UUID | None = None

@@ -13,6 +13,7 @@ from siteattest.members.models import Member, Role
 from siteattest.members.permissions import require_company_sites, require_manageable
 from siteattest.members.schemas import MemberChanges
 from siteattest.members.seats import require_free_seats
+from siteattest.schedules.expansion import refresh_member_schedules
 from siteattest.sync.write import CompanyWrite, MemberWrite
 
 
@@ -48,6 +49,12 @@ def set_role(member: Member, role: Role) -> None:
     member.scope_version += 1
 
 
+async def propagate_access_change(write: CompanyWrite, member: Member) -> None:
+    """Call after a change to the member's role, sites or active state."""
+    await revoke_unauthorized_invites(write, member)
+    await refresh_member_schedules(write, {member.id})
+
+
 async def change_member(write: MemberWrite, member_id: UUID, changes: MemberChanges) -> None:
     member = await get_company_member(write.session, write.actor, member_id)
     require_manageable(write.actor, member.role, changes.added_site_ids | changes.removed_site_ids)
@@ -56,7 +63,7 @@ async def change_member(write: MemberWrite, member_id: UUID, changes: MemberChan
         require_manageable(write.actor, changes.role, member.site_ids)
         set_role(member, changes.role)
     member.set_site_ids({*member.site_ids, *changes.added_site_ids} - changes.removed_site_ids)
-    await revoke_unauthorized_invites(write, member)
+    await propagate_access_change(write, member)
 
 
 async def end_membership(write: CompanyWrite, member: Member) -> None:
@@ -65,7 +72,7 @@ async def end_membership(write: CompanyWrite, member: Member) -> None:
         return
     member.active = False
     member.deactivated_at = write.now
-    await revoke_unauthorized_invites(write, member)
+    await propagate_access_change(write, member)
 
 
 def resume_membership(member: Member) -> None:
@@ -90,3 +97,4 @@ async def restore_member(write: MemberWrite, member: Member) -> None:
         await write.session.flush()
     except IntegrityError as error:
         raise MemberUnavailableError("The member's login is active in another company") from error
+    await propagate_access_change(write, member)
