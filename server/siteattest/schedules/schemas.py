@@ -104,6 +104,8 @@ class NewSeries(Schema):
     member_id: UUID
     weekdays: Weekdays
     starts_on: LocalDate
+    # A one-off task or shift that becomes the occurrence of `starts_on`.
+    first_occurrence_id: UUID | None = None
 
 
 class NewTaskSeries(NewSeries):

@@ -3,6 +3,7 @@ from typing import ClassVar, Literal, cast
 
 from sqlalchemy import select
 
+from siteattest.errors import DomainError, NotFoundError
 from siteattest.members.models import Member
 from siteattest.schedules.expansion import expand_series_by_id
 from siteattest.schedules.models import Occurrence, Series, ShiftSeries, TaskSeries
@@ -30,6 +31,10 @@ from siteattest.sync.write import CompanyWrite
 from siteattest.tasks.service import get_managed_row, require_assignable
 
 
+class AlreadyRepeatingError(DomainError):
+    code = "already_repeating"
+
+
 async def load_selected_occurrences(
     write: CompanyWrite, series: Series, from_date: date | None
 ) -> list[tuple[date, Occurrence]]:
@@ -51,22 +56,39 @@ class CreateSeries(Operation):
     payload: NewSeries
 
     def list_references(self) -> list[Reference]:
+        first_id = self.payload.first_occurrence_id
         return [
             (self.series_model, self.entity_id),
             (Site, self.payload.site_id),
             (Member, self.payload.member_id),
+            *([(self.series_model.occurrence_model, first_id)] if first_id else []),
         ]
+
+    def find_first_occurrence(self, batch: Batch) -> Occurrence | None:
+        first_id = self.payload.first_occurrence_id
+        if first_id is None:
+            return None
+        occurrence = cast(Occurrence, batch.get_row(self.series_model.occurrence_model, first_id))
+        if occurrence.site_id != self.payload.site_id:
+            raise NotFoundError(f"first_occurrence_id {first_id} is not at the series' site")
+        if occurrence.series_id is not None:
+            raise AlreadyRepeatingError(f"first_occurrence_id {first_id} is part of a series")
+        return occurrence
 
     async def apply(self, batch: Batch) -> None:
         site = get_schedulable_site(batch, self.payload.site_id)
         require_assignable(batch.get_row(Member, self.payload.member_id), site.id)
+        first_occurrence = self.find_first_occurrence(batch)
         series = self.series_model(
             id=self.entity_id,
             company_id=site.company_id,
             time_zone=site.time_zone,
-            **dict(self.payload),
+            **self.payload.model_dump(by_alias=False, exclude={"first_occurrence_id"}),
         )
         batch.add_row(series)
+        if first_occurrence:
+            first_occurrence.series_id = series.id
+            first_occurrence.occurrence_date = series.starts_on
         batch.defer_step(expand_series_by_id, series.id)
 
 

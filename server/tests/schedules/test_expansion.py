@@ -146,3 +146,25 @@ async def test_staff_receive_only_their_own_series(schedule, team, colleague):
     await schedule.create_task_series(memberId=colleague.id)
 
     assert list(await team.staff.pull_rows("taskSeries")) == [own_series["entityId"]]
+
+
+async def test_one_off_task_becomes_the_first_occurrence(schedule, factory, team):
+    task = await factory.create_task(team)
+
+    await schedule.create_task_series(firstOccurrenceId=task.id)
+
+    assert (await schedule.load_tasks())[8].id == task.id
+
+
+async def test_occurrence_cannot_start_a_second_series(schedule, team):
+    await schedule.create_task_series()
+    item = build_task_series_item(team, firstOccurrenceId=(await schedule.load_tasks())[8].id)
+
+    assert await team.manager.push_outcomes(item) == ["already_repeating"]
+
+
+async def test_task_at_another_site_cannot_start_a_series(schedule, factory, team):
+    task = await factory.create_task(team, site_id=team.other_site.id)
+    item = build_task_series_item(team, firstOccurrenceId=task.id)
+
+    assert await team.manager.push_outcomes(item) == ["not_found"]
