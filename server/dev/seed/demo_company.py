@@ -16,6 +16,7 @@ from siteattest.attendance.jobs import update_shift_alerts
 from siteattest.clock import get_now
 from siteattest.companies.models import Company
 from siteattest.companies.service import TRIAL_DURATION
+from siteattest.database import Base
 from siteattest.members.models import Member
 from siteattest.photos.storage import PhotoStorage
 from siteattest.resources import Resources
@@ -76,16 +77,20 @@ def build_context(photo_directory: Path, now: datetime) -> SeedContext:
     )
 
 
+def build_demo_rows(photo_directory: Path, now: datetime) -> list[Base]:
+    context = build_context(photo_directory, now)
+    add_tasks(context)
+    add_shifts(context)
+    add_announcements(context)
+    return context.rows
+
+
 async def seed_demo_company(resources: Resources) -> None:
     """Do nothing if the database holds any company."""
     async with resources.create_session.begin() as session:
         if await session.scalar(select(Company.id).limit(1)):
             return
-        context = build_context(resources.settings.photo_directory, get_now())
-        add_tasks(context)
-        add_shifts(context)
-        add_announcements(context)
-        session.add_all(context.rows)
+        session.add_all(build_demo_rows(resources.settings.photo_directory, get_now()))
     # The worker would do this too, but only after the first phone has synced.
     await expand_due_series(resources)
     await update_shift_alerts(resources)

@@ -1,0 +1,18 @@
+import pytest
+
+from dev.app import create_dev_app
+
+
+def test_dev_app_refuses_to_start_in_production(monkeypatch):
+    monkeypatch.setenv("ENVIRONMENT", "production")
+    monkeypatch.setenv("SECRET_KEY", "k" * 32)
+
+    with pytest.raises(RuntimeError, match="ENVIRONMENT must be development"):
+        create_dev_app()
+
+
+@pytest.mark.parametrize("path", ["/dev/sessions", "/dev/members", "/dev/subscription"])
+async def test_product_app_has_no_dev_route(http, path):
+    response = await http.post(path, json={})
+
+    assert response.status_code == 404
