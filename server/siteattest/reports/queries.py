@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, Select, exists, func, select, tuple_
+from sqlalchemy import Label, Select, func, select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from siteattest.attendance.hours import IS_UNCONFIRMED, WORKED_SECONDS
@@ -47,12 +47,12 @@ def build_daily_query(scope: ReportScope) -> AnyQuery:
 
 
 def select_late_task_ids(scope: ReportScope) -> Select[UUID]:
-    """A task is late if no attempt was on time: redoing rejected work does not make it late."""
+    """A task is late if its first attempt was: redoing rejected work does not make it late."""
     attempt = aliased(Submission)
-    has_on_time_attempt = exists().where(
-        attempt.task_id == Submission.task_id,
-        attempt.is_complete,
-        attempt.captured_at <= attempt.task_due_at,
+    first_captured_at = (
+        select(func.min(attempt.captured_at))
+        .where(attempt.task_id == Submission.task_id, attempt.is_complete)
+        .scalar_subquery()
     )
     return select(Submission.task_id).where(
         Submission.company_id == scope.company.id,
@@ -60,7 +60,7 @@ def select_late_task_ids(scope: ReportScope) -> Select[UUID]:
         Submission.task_due_at < scope.ends_at,
         Submission.captured_at > Submission.task_due_at,
         IS_COUNTED_SUBMISSION,
-        ~has_on_time_attempt,
+        Submission.captured_at == first_captured_at,
     )
 
 

@@ -115,5 +115,8 @@ async def compute_summary(session: AsyncSession, scope: ReportScope) -> ReportSu
         sites=sorted(site_rows, key=get_sort_key),
         members=sorted(member_rows, key=get_sort_key),
         has_month_ended=now >= scope.ends_at,
-        unsynced_members=[UnsyncedMember.model_validate(row) for row in unsynced_members],
+        unsynced_members=[
+            UnsyncedMember(id=member_id, name=name, synced_at=synced_at)
+            for member_id, name, synced_at in unsynced_members
+        ],
     )
