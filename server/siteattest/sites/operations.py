@@ -2,11 +2,14 @@ from typing import Literal
 from uuid import UUID
 
 from siteattest.members.models import Member
+from siteattest.schedules.expansion import refresh_site_schedules
 from siteattest.sites.models import Site
 from siteattest.sites.schemas import NewSite, SiteChanges
 from siteattest.sync.batch import Batch, Reference
 from siteattest.sync.conflicts import merge_fields
 from siteattest.sync.operation import Operation
+
+SCHEDULE_FIELD_NAMES = {"archived", "time_zone", "added_member_ids", "removed_member_ids"}
 
 
 def get_assignable_members(batch: Batch, member_ids: list[UUID]) -> list[Member]:
@@ -65,3 +68,5 @@ class UpdateSite(Operation):
             member.set_site_ids({*member.site_ids, site.id})
         for member in removed_members:
             member.set_site_ids(set(member.site_ids) - {site.id})
+        if self.payload.model_fields_set & SCHEDULE_FIELD_NAMES:
+            batch.defer_step(refresh_site_schedules, site.id)

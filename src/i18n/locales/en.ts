@@ -14,8 +14,24 @@ import shifts from './en/shifts.json';
 import review from './en/review.json';
 import reports from './en/reports.json';
 import navigation from './en/navigation.json';
+import coreErrors from './en/errors/core.json';
+import accountsErrors from './en/errors/accounts.json';
+import billingErrors from './en/errors/billing.json';
+import scheduleErrors from './en/errors/schedule.json';
+import attendanceErrors from './en/errors/attendance.json';
+import evidenceErrors from './en/errors/evidence.json';
+import reportsErrors from './en/errors/reports.json';
 
 export default {
+  errors: {
+    ...coreErrors,
+    ...accountsErrors,
+    ...billingErrors,
+    ...scheduleErrors,
+    ...attendanceErrors,
+    ...evidenceErrors,
+    ...reportsErrors,
+  },
   common,
   sync,
   tasks,

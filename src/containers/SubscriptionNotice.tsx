@@ -1,0 +1,3 @@
+export function SubscriptionNotice(): null {
+  return null;
+}

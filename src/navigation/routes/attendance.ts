@@ -1,0 +1,3 @@
+import type { Feature } from './definition';
+
+export const ATTENDANCE_FEATURE: Feature = { screens: {} };

@@ -1,0 +1,3 @@
+import type { Feature } from './definition';
+
+export const EVIDENCE_FEATURE: Feature = { screens: {} };

@@ -1,0 +1,3 @@
+import type { Feature } from './definition';
+
+export const SCHEDULES_FEATURE: Feature = { screens: {} };

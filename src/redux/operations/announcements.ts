@@ -1,0 +1,3 @@
+import type { OperationDefinitions } from './definition';
+
+export const ANNOUNCEMENT_OPERATIONS = {} satisfies OperationDefinitions;

@@ -1,0 +1,3 @@
+import type { OperationDefinitions } from './definition';
+
+export const ATTENDANCE_OPERATIONS = {} satisfies OperationDefinitions;

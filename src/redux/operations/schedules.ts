@@ -1,0 +1,3 @@
+import type { OperationDefinitions } from './definition';
+
+export const SCHEDULE_OPERATIONS = {} satisfies OperationDefinitions;

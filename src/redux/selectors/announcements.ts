@@ -1,0 +1,5 @@
+import type { RootState } from '../store';
+
+export function selectUnreadAnnouncementCount(_state: RootState): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function SiteCheckInScreen(): null {
+  return null;
+}

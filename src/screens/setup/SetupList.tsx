@@ -1,0 +1,3 @@
+export function SetupList(): null {
+  return null;
+}

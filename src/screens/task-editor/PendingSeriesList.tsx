@@ -1,0 +1,3 @@
+export function PendingSeriesList(): null {
+  return null;
+}

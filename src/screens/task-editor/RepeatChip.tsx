@@ -1,0 +1,3 @@
+export function RepeatChip(_props: { seriesId: string }): null {
+  return null;
+}

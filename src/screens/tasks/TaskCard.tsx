@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/cards/Card';
+import { TimeColumn } from '../../components/cards/TimeColumn';
+import { Icon } from '../../components/icons/Icon';
+import { Chip } from '../../components/indicators/Chip';
+import { Row } from '../../components/layout/Row';
+import { Stack } from '../../components/layout/Stack';
+import { Typography } from '../../components/text/Typography';
+import { StoredPhoto } from '../../containers/StoredPhoto';
+import { useStoreSelector } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
+import { useRow } from '../../hooks/useRow';
+import {
+  selectMemberId,
+  selectSiteTimeZone,
+} from '../../redux/selectors/identity';
+import { radii } from '../../themes/tokens';
+import { formatShortDate, formatTime } from '../../utils/dates';
+import { STATUS_TONES, type TaskProgress } from '../../utils/task-status';
+
+export interface TaskCardProps {
+  progress: TaskProgress;
+}
+
+function useTaskDetailText({
+  task,
+  status,
+  attempts: [attempt],
+}: TaskProgress): string {
+  const { t } = useTranslation();
+  const isOwn = useStoreSelector(selectMemberId) === task.assigneeId;
+  const draft = useStoreSelector(state => state.queue.draftsByTaskId[task.id]);
+  const assignee = useRow('members', task.assigneeId);
+  const reviewer = useRow('members', attempt?.reviewerId);
+
+  if (!isOwn) {
+    return assignee?.name ?? '';
+  }
+  if (status === 'approved') {
+    return reviewer ? t('tasks.card.byReviewer', { name: reviewer.name }) : '';
+  }
+  if (status === 'submitted') {
+    return t(
+      attempt?.isQueued ? 'tasks.card.waitingToSend' : 'tasks.card.inReview',
+    );
+  }
+  if (draft) {
+    return t('tasks.card.draft', {
+      taken: draft.photos.length,
+      count: task.photosRequired,
+    });
+  }
+  return (
+    attempt?.rejectReason ??
+    t('tasks.card.photos', { count: task.photosRequired })
+  );
+}
+
+export function TaskCard({ progress }: TaskCardProps): JSX.Element {
+  const { task, status, attempts } = progress;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const timeZone = useStoreSelector(state =>
+    selectSiteTimeZone(state, task.siteId),
+  );
+  const detailText = useTaskDetailText(progress);
+  const dueDate = formatShortDate(task.dueAt, timeZone);
+  const isDueToday = dueDate === formatShortDate(useNow(), timeZone);
+  const photo = attempts[0]?.photos[0];
+
+  return (
+    <Card
+      stripeTone={STATUS_TONES[status]}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    >
+      <Row gap="md">
+        <TimeColumn
+          primary={formatTime(task.dueAt, timeZone)}
+          secondary={isDueToday ? t('tasks.card.due') : dueDate}
+        />
+        <Stack gap="xs" style={styles.texts}>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {task.title}
+          </Typography>
+          <Row gap="sm">
+            <Chip
+              label={t(`tasks.status.${status}`)}
+              tone={STATUS_TONES[status]}
+            />
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.texts}
+            >
+              {detailText}
+            </Typography>
+          </Row>
+        </Stack>
+        {photo ? (
+          <StoredPhoto
+            photoId={photo.id}
+            size="thumbnail"
+            label={t('tasks.photoOf', { title: task.title })}
+            style={styles.thumbnail}
+          />
+        ) : (
+          <Icon icon={ChevronRight} color="textSecondary" />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  thumbnail: { width: 48, height: 48, borderRadius: radii.card },
+});

@@ -1,0 +1,10 @@
+import type { Api } from './api/api';
+import type { Credentials } from './api/credentials';
+import type { DeviceServices } from './device-services';
+import type { RealtimeService } from './realtime/realtime';
+
+export interface Services extends DeviceServices {
+  api: Api;
+  credentials: Credentials;
+  realtime: RealtimeService;
+}

@@ -1,0 +1,5 @@
+export type SignedOutRoutes = {
+  SignIn: undefined;
+};
+
+export type AccountRoutes = {};

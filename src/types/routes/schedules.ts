@@ -1,0 +1,3 @@
+export type ScheduleRoutes = {
+  TaskEditor: { taskId?: string; siteId?: string; dueAtMs?: number };
+};
