@@ -13,6 +13,7 @@ from tests.attendance.builders import (
     build_check_in_item,
     build_check_out_item,
     build_estimate_item,
+    build_manual_entry_item,
     get_time_ago,
     load_check_in,
     load_hours,
@@ -160,6 +161,7 @@ async def test_query_count_of_a_push_does_not_grow_with_its_items(resources, tea
             item = build_check_in_item(team.site, get_time_ago(days=days, hours=2))
             times = get_time_ago(days=days, hours=2), get_time_ago(days=days)
             items += [item, build_check_out_item(item, times[1])]
+            items.append(build_manual_entry_item(team.staff, team.site, *times))
         statements = []
 
         def record_statement(_connection, _cursor, statement, *_arguments):
