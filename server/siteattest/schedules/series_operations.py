@@ -68,7 +68,7 @@ class CreateSeries(Operation):
         first_id = self.payload.first_occurrence_id
         if first_id is None:
             return None
-        occurrence = cast(Occurrence, batch.get_row(self.series_model.occurrence_model, first_id))
+        occurrence = batch.get_row(self.series_model.occurrence_model, first_id)
         if occurrence.site_id != self.payload.site_id:
             raise NotFoundError(f"first_occurrence_id {first_id} is not at the series' site")
         if occurrence.series_id is not None:
