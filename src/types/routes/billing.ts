@@ -1,1 +1,5 @@
-export type BillingRoutes = {};
+export type BillingRoutes = {
+  Subscription: undefined;
+  AnnouncementDetail: { announcementId: string };
+  AnnouncementComposer: undefined;
+};
