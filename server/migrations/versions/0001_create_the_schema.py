@@ -760,6 +760,7 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_error", sa.Interval(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("accuracy_m", sa.Double(), nullable=True),
@@ -828,11 +829,38 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_submissions_late",
+        "submissions",
+        ["company_id", "task_due_at"],
+        unique=False,
+        postgresql_where=sa.text("captured_at > task_due_at"),
+    )
+    op.create_index(
+        "ix_submissions_member_history",
+        "submissions",
+        ["member_id", "site_id", "status", "captured_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_complete"),
+    )
+    op.create_index(
+        op.f("ix_submissions_member_id_received_at"),
+        "submissions",
+        ["member_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
         "ix_submissions_pending",
         "submissions",
         ["company_id"],
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "ix_submissions_site_history",
+        "submissions",
+        ["site_id", "status", "captured_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_complete"),
     )
     op.create_index(op.f("ix_submissions_task_id"), "submissions", ["task_id"], unique=False)
     op.create_table(
@@ -873,9 +901,25 @@ def downgrade() -> None:
     op.drop_table("photos")
     op.drop_index(op.f("ix_submissions_task_id"), table_name="submissions")
     op.drop_index(
+        "ix_submissions_site_history",
+        table_name="submissions",
+        postgresql_where=sa.text("is_complete"),
+    )
+    op.drop_index(
         "ix_submissions_pending",
         table_name="submissions",
         postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_submissions_member_id_received_at"), table_name="submissions")
+    op.drop_index(
+        "ix_submissions_member_history",
+        table_name="submissions",
+        postgresql_where=sa.text("is_complete"),
+    )
+    op.drop_index(
+        "ix_submissions_late",
+        table_name="submissions",
+        postgresql_where=sa.text("captured_at > task_due_at"),
     )
     op.drop_index(op.f("ix_submissions_company_id_revision"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_company_id_captured_at_id"), table_name="submissions")

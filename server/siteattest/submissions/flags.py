@@ -1,5 +1,11 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
 from siteattest.auth.actor import Actor
+from siteattest.photos.models import Photo
 from siteattest.sites.models import Site
+from siteattest.submissions.models import Submission
 from siteattest.submissions.schemas import SubmissionFlag
 from siteattest.tasks.models import Task
 
@@ -17,3 +23,23 @@ def list_change_flags(
         "fewerPhotos": photo_count < task.photos_required,
     }
     return [flag for flag, is_raised in conditions.items() if is_raised]
+
+
+async def has_reused_photo(session: AsyncSession, submission: Submission) -> bool:
+    """Return whether one of its files occurs again in the company's complete submissions.
+
+    `submission` must be complete already, so that a file used twice within it counts.
+    """
+    duplicate = aliased(Photo)
+    duplicates = (
+        select(duplicate.id)
+        .select_from(Photo)
+        .join(duplicate, (duplicate.sha256 == Photo.sha256) & (duplicate.id != Photo.id))
+        .join(Submission, Submission.id == duplicate.submission_id)
+        .where(
+            Photo.submission_id == submission.id,
+            duplicate.company_id == submission.company_id,
+            Submission.is_complete,
+        )
+    )
+    return bool(await session.scalar(select(duplicates.exists())))

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any, Literal
 from uuid import UUID
 
@@ -10,13 +10,30 @@ from siteattest.database import Audience, CompanyModel, build_foreign_key
 
 SubmissionStatus = Literal["pending", "approved", "rejected"]
 
+HISTORY_KEY = ("site_id", "status", "captured_at", "id")
+
 
 class Submission(CompanyModel, kw_only=True):
     __tablename__ = "submissions"
     __table_args__ = (
         Index(None, "company_id", "revision"),
         Index(None, "company_id", "captured_at", "id"),
+        Index(None, "member_id", "received_at"),
         Index("ix_submissions_pending", "company_id", postgresql_where=text("status = 'pending'")),
+        Index(
+            "ix_submissions_late",
+            "company_id",
+            "task_due_at",
+            postgresql_where=text("captured_at > task_due_at"),
+        ),
+        # Every filter of the evidence history is a set of ranges in one of these two indexes.
+        Index("ix_submissions_site_history", *HISTORY_KEY, postgresql_where=text("is_complete")),
+        Index(
+            "ix_submissions_member_history",
+            "member_id",
+            *HISTORY_KEY,
+            postgresql_where=text("is_complete"),
+        ),
     )
 
     task_id: Mapped[UUID] = mapped_column(build_foreign_key("tasks.id"), index=True)
@@ -29,6 +46,8 @@ class Submission(CompanyModel, kw_only=True):
     # The phone's claim, beside the server's own time.
     captured_at: Mapped[datetime]
     received_at: Mapped[datetime]
+    # `captured_at` minus its estimate on the server's clock. Zero for a phone with a right clock.
+    clock_error: Mapped[timedelta] = mapped_column(default=timedelta(0))
     lat: Mapped[float | None] = mapped_column(default=None)
     lng: Mapped[float | None] = mapped_column(default=None)
     accuracy_m: Mapped[float | None] = mapped_column(default=None)

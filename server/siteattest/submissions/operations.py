@@ -1,10 +1,12 @@
 from typing import Literal
 
+from siteattest.attendance.phone_clock import convert_to_server_time, is_clock_wrong
 from siteattest.auth.access import require_active_member, require_subscription
 from siteattest.auth.actor import Actor
 from siteattest.errors import DomainError, NotFoundError
 from siteattest.geography import evaluate_fence
 from siteattest.sites.models import Site
+from siteattest.submissions.check_in_flag import flag_submissions_without_check_in
 from siteattest.submissions.flags import list_change_flags
 from siteattest.submissions.models import Submission
 from siteattest.submissions.schemas import Decision, NewSubmission
@@ -72,6 +74,7 @@ class CreateSubmission(Operation):
             note=payload.note,
             captured_at=payload.captured_at,
             received_at=batch.write.now,
+            clock_error=payload.captured_at - convert_to_server_time(batch, payload.captured_at),
             lat=fix.lat if fix else None,
             lng=fix.lng if fix else None,
             accuracy_m=fix.accuracy_m if fix else None,
@@ -79,7 +82,10 @@ class CreateSubmission(Operation):
             flags=[*fence.flags, *list_change_flags(actor, task, site, photo_count)],
             photos=[photo.model_dump(mode="json") for photo in payload.photos],
         )
+        if is_clock_wrong(batch, payload.captured_at):
+            submission.flags.append("wrongClock")
         batch.add_row(submission)
+        batch.defer_step(flag_submissions_without_check_in, submission.id)
 
 
 class WithdrawSubmission(Operation):

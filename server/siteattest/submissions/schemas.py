@@ -12,6 +12,9 @@ MAX_PHOTO_COUNT = 5
 
 SubmissionFlag = Literal[
     LocationFlag,
+    "noCheckIn",
+    "wrongClock",
+    "photoReused",
     "taskDeleted",
     "taskReassigned",
     "memberMoved",

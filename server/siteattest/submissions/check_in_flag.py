@@ -1,0 +1,64 @@
+"""Keeps the `noCheckIn` flag true to the check-ins, in whichever order the two arrive."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import any_, exists, literal, or_, select
+
+from siteattest.attendance.hours import MAX_CHECK_IN_DURATION
+from siteattest.attendance.models import CheckIn
+from siteattest.attendance.phone_clock import CLOCK_TOLERANCE
+from siteattest.attendance.schemas import HistoryEntry
+from siteattest.submissions.models import Submission
+from siteattest.submissions.schemas import SubmissionFlag
+from siteattest.sync.tables import Filter
+from siteattest.sync.write import CompanyWrite
+
+NO_CHECK_IN: SubmissionFlag = "noCheckIn"
+
+# Check-in times are on the server's clock, so the submission's time must be too.
+CORRECTED_CAPTURE_TIME = Submission.captured_at - Submission.clock_error
+
+# The lower bound on `in_at` keeps a missed check-out from covering the following nights.
+HAS_CHECK_IN = exists().where(
+    CheckIn.member_id == Submission.member_id,
+    CheckIn.site_id == Submission.site_id,
+    CheckIn.in_at <= CORRECTED_CAPTURE_TIME + CLOCK_TOLERANCE,
+    CheckIn.in_at >= CORRECTED_CAPTURE_TIME - MAX_CHECK_IN_DURATION,
+    CheckIn.out_at.is_(None) | (CheckIn.out_at >= CORRECTED_CAPTURE_TIME - CLOCK_TOLERANCE),
+)
+IS_FLAG_STALE = (literal(NO_CHECK_IN) == any_(Submission.flags)).self_group() == HAS_CHECK_IN
+
+
+async def toggle_stale_flags(write: CompanyWrite, condition: Filter) -> None:
+    query = select(Submission).where(condition, IS_FLAG_STALE)
+    for submission in await write.session.scalars(query):
+        if NO_CHECK_IN in submission.flags:
+            submission.flags = [flag for flag in submission.flags if flag != NO_CHECK_IN]
+        else:
+            submission.flags = [*submission.flags, NO_CHECK_IN]
+
+
+async def flag_submissions_without_check_in(write: CompanyWrite, submission_ids: set[UUID]) -> None:
+    await toggle_stale_flags(write, Submission.id.in_(submission_ids))
+
+
+def get_earliest_in_at(check_in: CheckIn) -> datetime:
+    """Include the times before any correction, which may have covered other submissions."""
+    entries = map(HistoryEntry.model_validate, check_in.history)
+    return min([check_in.in_at, *(entry.previous_in_at or entry.in_at for entry in entries)])
+
+
+async def refresh_submission_flags(write: CompanyWrite, check_in_ids: set[UUID]) -> None:
+    """Re-evaluate the submissions that a change to these check-ins can affect."""
+    check_ins = await write.session.scalars(select(CheckIn).where(CheckIn.id.in_(check_in_ids)))
+    starts_by_member_id: dict[UUID, list[datetime]] = {}
+    for check_in in check_ins:
+        starts_by_member_id.setdefault(check_in.member_id, []).append(get_earliest_in_at(check_in))
+    # `received_at` is never before the corrected capture time, whatever the phone's clock says.
+    conditions = [
+        (Submission.member_id == member_id)
+        & (Submission.received_at >= min(starts) - CLOCK_TOLERANCE)
+        for member_id, starts in starts_by_member_id.items()
+    ]
+    await toggle_stale_flags(write, or_(*conditions))
