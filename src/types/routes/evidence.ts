@@ -1,1 +1,5 @@
-export type EvidenceRoutes = {};
+export type EvidenceRoutes = {
+  SubmissionReview: { submissionId: string };
+  EvidenceDetail: { taskId: string; submissionId: string };
+  MySubmissions: undefined;
+};
