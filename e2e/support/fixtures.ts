@@ -3,6 +3,7 @@ import {
   expect,
   type BrowserContext,
   type BrowserContextOptions,
+  type Response,
 } from '@playwright/test';
 import {
   getPhoneUrl,
@@ -22,8 +23,16 @@ interface PhoneOptions extends BrowserContextOptions {
 
 interface Fixtures {
   company: TestCompany;
-  /** Opens the app on a new phone, signed in as `member` or signed out. */
+  /**
+   * Opens the app on a new phone, signed out or signed in as `member`. With a
+   * member and a connection, it resolves after the first pull.
+   */
   openPhone(member?: TestMember, options?: PhoneOptions): Promise<Phone>;
+}
+
+async function isLastPullPage(response: Response): Promise<boolean> {
+  const isPull = response.url().includes('/sync/pull');
+  return isPull && !(await response.json()).hasMore;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -46,7 +55,11 @@ export const test = baseTest.extend<Fixtures>({
       });
 
       const theme = project.use.colorScheme === 'light' ? 'light' : undefined;
-      await page.goto(getPhoneUrl({ session: member?.session, theme, device }));
+      const willPull = member !== undefined && !device?.isAirplaneMode;
+      await Promise.all([
+        willPull && page.waitForResponse(isLastPullPage, { timeout: 0 }),
+        page.goto(getPhoneUrl({ session: member?.session, theme, device })),
+      ]);
       await expect(page.locator('#splash')).toBeHidden();
       return createPhone(page);
     });
