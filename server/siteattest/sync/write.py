@@ -61,14 +61,15 @@ class MemberWrite(CompanyWrite):
 @event.listens_for(Session, "before_flush")
 def stamp_revisions(session: Session, *_flush_arguments: object) -> None:
     write: CompanyWrite | None = session.info.get("write")
-    for row in (*session.new, *session.dirty):
-        if not isinstance(row, SyncedModel):
-            continue
-        if write is not None:
+    edited_rows = [row for row in session.dirty if isinstance(row, SyncedModel)]
+    if write is None:
+        if edited_rows:
+            raise RuntimeError(f"{type(edited_rows[0]).__name__} changed outside a CompanyWrite")
+        return
+    for row in (*session.new, *edited_rows):
+        if isinstance(row, SyncedModel):
             row.revision = write.revision
             write.record_change(type(row), row.get_audience())
-        elif row not in session.new:
-            raise RuntimeError(f"{type(row).__name__} {row.id} changed outside a CompanyWrite")
 
 
 @asynccontextmanager
