@@ -1,0 +1,149 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { Site } from '../../types/rows';
+import {
+  isUnconfirmed,
+  sumWorkedMs,
+  type CheckIn,
+} from '../../utils/attendance';
+import { groupBy, sortBy } from '../../utils/collections';
+import { toMoment } from '../../utils/dates';
+import { hasSite } from '../../utils/roles';
+import {
+  buildSiteStatus,
+  sortWorstFirst,
+  type SiteStatus,
+} from '../../utils/site-status';
+import type { RootState } from '../store';
+import { selectCompany, selectCurrentMember, selectMemberId } from './identity';
+import { createRowIndex, selectRows, selectTable } from './tables';
+import { selectTodayTasks } from './tasks';
+
+// The arguments change with the clock, and the default cache would keep every result.
+const LATEST_RESULTS = {
+  memoize: lruMemoize,
+  memoizeOptions: { maxSize: 4 },
+  argsMemoize: lruMemoize,
+};
+
+const selectNow = (_state: RootState, nowMs: number) => nowMs;
+
+export const selectCheckInsByMember = createRowIndex(
+  'checkIns',
+  row => row.memberId,
+);
+export const selectShiftsByMember = createRowIndex(
+  'shifts',
+  row => row.memberId,
+);
+const selectCheckInsBySite = createRowIndex('checkIns', row => row.siteId);
+
+export function selectOwnCheckIns(state: RootState): readonly CheckIn[] {
+  return selectCheckInsByMember(state)(selectMemberId(state));
+}
+
+export function selectOpenCheckIn(state: RootState): CheckIn | undefined {
+  return selectOwnCheckIns(state).find(checkIn => !checkIn.outAt);
+}
+
+/** The closed check-ins since Monday, in the company's time zone. */
+export const selectOwnWeekMs = createSelector(
+  [
+    selectOwnCheckIns,
+    (state: RootState) => selectCompany(state).timeZone,
+    selectNow,
+  ],
+  (checkIns, timeZone, nowMs) => {
+    const weekStartMs = toMoment(nowMs, timeZone).startOf('isoWeek').valueOf();
+    return sumWorkedMs(
+      checkIns.filter(checkIn => Date.parse(checkIn.inAt) >= weekStartMs),
+    );
+  },
+  LATEST_RESULTS,
+);
+
+export const selectUnconfirmedCheckIns = createSelector(
+  (state: RootState) => selectRows(state, 'checkIns'),
+  checkIns =>
+    sortBy(
+      checkIns.filter(isUnconfirmed),
+      checkIn => -Date.parse(checkIn.inAt),
+    ),
+);
+
+const selectOwnSites = createSelector(
+  (state: RootState) => selectRows(state, 'sites'),
+  selectCurrentMember,
+  (sites, member): Site[] =>
+    sortBy(
+      sites.filter(site => hasSite(member, site.id)),
+      site => site.name.toLowerCase(),
+    ),
+);
+
+export const selectCheckInSites = createSelector(selectOwnSites, sites =>
+  sites.filter(site => !site.archived),
+);
+
+/** Nobody is expected for the shift of a deactivated member or at an archived site. */
+export const selectExpectedShifts = createSelector(
+  (state: RootState) => selectRows(state, 'shifts'),
+  (state: RootState) => selectTable(state, 'members'),
+  (state: RootState) => selectTable(state, 'sites'),
+  (shifts, members, sites) =>
+    shifts.filter(
+      shift =>
+        !shift.deleted &&
+        members[shift.memberId]?.active &&
+        !sites[shift.siteId]?.archived,
+    ),
+);
+
+/** Worst first, then by name. */
+export const selectSiteStatuses = createSelector(
+  [
+    selectOwnSites,
+    selectCheckInsBySite,
+    selectExpectedShifts,
+    (state: RootState) => selectRows(state, 'shiftAlerts'),
+    (state: RootState, nowMs: number) =>
+      selectTodayTasks(state, 'team', nowMs).today,
+    selectNow,
+  ],
+  (sites, getCheckIns, shifts, alerts, tasks, nowMs): SiteStatus[] => {
+    const shiftsBySite = groupBy(shifts, shift => shift.siteId);
+    const tasksBySite = groupBy(tasks, ({ task }) => task.siteId);
+    const statuses = sites.map(site => {
+      const rows = {
+        checkIns: getCheckIns(site.id),
+        shifts: shiftsBySite.get(site.id) ?? [],
+        tasks: tasksBySite.get(site.id) ?? [],
+        alerts,
+      };
+      return buildSiteStatus(site, rows, nowMs);
+    });
+    return sortWorstFirst(statuses);
+  },
+  LATEST_RESULTS,
+);
+
+export function selectOnSiteCount(state: RootState, nowMs: number): number {
+  return selectSiteStatuses(state, nowMs).reduce(
+    (count, status) => count + status.onSiteCount,
+    0,
+  );
+}
+
+/** The members who share a site with this one, by name. Deactivated members keep their hours. */
+export const selectSiteColleagues = createSelector(
+  (state: RootState) => selectRows(state, 'members'),
+  selectCurrentMember,
+  (members, viewer) =>
+    sortBy(
+      members.filter(
+        member =>
+          viewer.role === 'owner' ||
+          viewer.siteIds.some(siteId => hasSite(member, siteId)),
+      ),
+      member => member.name.toLowerCase(),
+    ),
+);
