@@ -1,4 +1,4 @@
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
@@ -10,6 +10,7 @@ from siteattest.schemas import Email, Language, Name, Schema, TimeZone
 # Argon2 takes any character, but passlib refuses NUL.
 Password = Annotated[str, Field(min_length=1, max_length=128, pattern=r"^[^\x00]*$")]
 NewPassword = Annotated[Password, Field(min_length=8)]
+PasswordState = Literal["none", "kept", "cleared"]
 
 
 class LoginRequest(Schema):
@@ -51,7 +52,7 @@ class MagicCodeResponse(Schema):
     session: SessionResponse | None
     email_token: str | None
     has_login: bool
-    is_password_cleared: bool
+    password_state: PasswordState
 
 
 class Credentials(Schema):

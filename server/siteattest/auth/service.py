@@ -17,6 +17,7 @@ from siteattest.auth.schemas import (
     MagicCodeRequest,
     MagicCodeResponse,
     MagicLinkRequest,
+    PasswordState,
 )
 from siteattest.auth.sessions import end_user_sessions, start_session
 from siteattest.clock import get_now
@@ -77,16 +78,16 @@ async def mail_sign_in_code(
     mail_code(session, settings, request.email, "sign_in", language)
 
 
-async def claim_login(session: AsyncSession, user: User) -> bool:
-    """Give the login to the reader of its email, and return whether a password was cleared."""
+async def claim_login(session: AsyncSession, user: User) -> PasswordState:
+    """Give the login to the reader of its email, and return what became of its password."""
     if user.email_verified_at:
-        return False
+        return "kept" if user.password_hash else "none"
     # Whoever signed up with this email never proved that it is theirs.
     had_password = user.password_hash is not None
     user.password_hash = None
     user.email_verified_at = get_now()
     await end_user_sessions(session, user.id)
-    return had_password
+    return "cleared" if had_password else "none"
 
 
 async def authenticate_with_code(
@@ -97,11 +98,11 @@ async def authenticate_with_code(
     await limiter.reset(CODE_ATTEMPTS_PER_EMAIL, request.email)
     await limiter.reset(PASSWORD_ATTEMPTS_PER_EMAIL, request.email)
     user = await find_user(session, request.email)
-    is_password_cleared = await claim_login(session, user) if user else False
+    password_state = await claim_login(session, user) if user else "none"
     member = await find_active_member(session, user) if user else None
     return MagicCodeResponse(
         session=await start_session(session, member, settings, get_now()) if member else None,
         email_token=None if member else encode_email_token(request.email, settings),
         has_login=user is not None,
-        is_password_cleared=is_password_cleared,
+        password_state=password_state,
     )
