@@ -7,6 +7,7 @@ import {
   listServerCommands,
   prepareDatabase,
   VITE_CONFIG_PATH,
+  waitUntilApiIsUp,
   type Stack,
 } from './stack';
 
@@ -56,3 +57,7 @@ const { result } = concurrently(
 result.catch(() => {
   process.exitCode = 1;
 });
+
+void waitUntilApiIsUp(stack).then(() =>
+  console.log(`\nSiteAttest is ready at http://localhost:${PREVIEW_PORT}\n`),
+);

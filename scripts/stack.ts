@@ -3,6 +3,9 @@ import type { ConcurrentlyCommandInput } from 'concurrently';
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, rmSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+
+const HEALTH_POLL_INTERVAL_MS = 200;
 
 export const PYTHON = 'poetry -C server run python -m';
 export const VITE_CONFIG_PATH = 'dev/preview/vite.config.mts';
@@ -90,4 +93,11 @@ export function listServerCommands(
       command: `${PYTHON} aiosmtpd --nosetuid --smtputf8 --listen 127.0.0.1:${stack.smtpPort} --class aiosmtpd.handlers.Mailbox "${env.MAIL_DIRECTORY}"`,
     },
   ];
+}
+
+/** Does not keep the process alive if the API never starts. */
+export async function waitUntilApiIsUp(stack: Stack): Promise<void> {
+  while (!(await fetch(`${getApiUrl(stack)}/health`).catch(() => null))?.ok) {
+    await setTimeout(HEALTH_POLL_INTERVAL_MS, undefined, { ref: false });
+  }
 }

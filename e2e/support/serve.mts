@@ -1,23 +1,15 @@
 /** Playwright's web server: a new database, the server and a preview build. */
 import concurrently from 'concurrently';
 import { resolve } from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { build, preview, type InlineConfig } from 'vite';
 import {
   getDataDirectory,
   listServerCommands,
   prepareDatabase,
   VITE_CONFIG_PATH,
+  waitUntilApiIsUp,
 } from '../../scripts/stack';
 import { API_URL, PREVIEW_PORT, TEST_STACK } from './test-stack';
-
-const HEALTH_POLL_INTERVAL_MS = 200;
-
-async function waitUntilApiIsUp(): Promise<void> {
-  while (!(await fetch(`${API_URL}/health`).catch(() => null))?.ok) {
-    await setTimeout(HEALTH_POLL_INTERVAL_MS);
-  }
-}
 
 prepareDatabase(TEST_STACK, {
   shouldReset: true,
@@ -39,5 +31,5 @@ const viteConfig: InlineConfig = {
 };
 await build(viteConfig);
 // Playwright starts the tests as soon as the preview answers.
-await waitUntilApiIsUp();
+await waitUntilApiIsUp(TEST_STACK);
 await preview(viteConfig);

@@ -22,8 +22,7 @@ class SeedContext:
     company: Company
     sites: dict[str, Site]
     members: dict[str, Member]
-    # Digests of the stored demo photos, by file stem.
-    photo_digests: dict[str, str]
+    photo_digests: dict[str, list[str]]
     rows: list[Base] = field(default_factory=list)
     random: Random = field(default_factory=lambda: Random(1))
 

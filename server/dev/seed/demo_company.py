@@ -1,8 +1,8 @@
 """The demo company, dated relative to now."""
 
 from datetime import datetime, timedelta
-from hashlib import sha256
 from pathlib import Path
+from secrets import token_urlsafe
 
 from sqlalchemy import select
 
@@ -10,9 +10,12 @@ from dev.logins import build_demo_user
 from dev.seed.announcements import add_announcements
 from dev.seed.context import HISTORY_DAY_COUNT, SeedContext
 from dev.seed.directory import COMPANY_NAME, PEOPLE, SITES, TIME_ZONE
+from dev.seed.photos import store_demo_photos
 from dev.seed.shifts import add_shifts
 from dev.seed.tasks import add_tasks
 from siteattest.attendance.jobs import update_shift_alerts
+from siteattest.auth.models import AuthSession
+from siteattest.auth.tokens import hash_token
 from siteattest.clock import get_now
 from siteattest.companies.models import Company
 from siteattest.companies.service import TRIAL_DURATION
@@ -22,8 +25,6 @@ from siteattest.photos.storage import PhotoStorage
 from siteattest.resources import Resources
 from siteattest.schedules.jobs import expand_due_series
 from siteattest.sites.models import Site
-
-DEMO_PHOTO_DIRECTORY = Path(__file__).parents[3] / "dev" / "demo-photos"
 
 
 def build_company(now: datetime) -> Company:
@@ -39,15 +40,6 @@ def build_company(now: datetime) -> Company:
         paid_until=paid_until,
         expires_at=paid_until + timedelta(days=14),
     )
-
-
-def store_demo_photos(storage: PhotoStorage) -> dict[str, str]:
-    digests = {}
-    for path in DEMO_PHOTO_DIRECTORY.glob("*.jpg"):
-        content = path.read_bytes()
-        digests[path.stem] = sha256(content).hexdigest()
-        storage.save_original(digests[path.stem], content)
-    return digests
 
 
 def build_context(photo_directory: Path, now: datetime) -> SeedContext:
@@ -77,11 +69,23 @@ def build_context(photo_directory: Path, now: datetime) -> SeedContext:
     )
 
 
+def add_idle_session(context: SeedContext) -> None:
+    """The absent cleaner's phone last synced at the end of the previous shift."""
+    context.rows.append(
+        AuthSession(
+            member_id=context.members["tomas"].id,
+            refresh_token_hash=hash_token(token_urlsafe()),
+            synced_at=context.get_time(minutes=250, days_ago=1),
+        )
+    )
+
+
 def build_demo_rows(photo_directory: Path, now: datetime) -> list[Base]:
     context = build_context(photo_directory, now)
     add_tasks(context)
     add_shifts(context)
     add_announcements(context)
+    add_idle_session(context)
     return context.rows
 
 

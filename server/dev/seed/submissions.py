@@ -3,6 +3,7 @@ from uuid import uuid4
 
 from dev.seed.context import SeedContext
 from dev.seed.directory import REVIEWER_KEYS
+from dev.seed.photos import PHOTO_HEIGHT_PX, PHOTO_WIDTH_PX
 from dev.seed.task_plans import KITCHEN, TaskPlan
 from siteattest.geography import evaluate_fence
 from siteattest.photos.models import Photo
@@ -11,12 +12,10 @@ from siteattest.submissions.models import Submission, SubmissionStatus
 from siteattest.submissions.schemas import DeclaredPhoto
 from siteattest.tasks.models import Task
 
-PHOTO_WIDTH_PX, PHOTO_HEIGHT_PX = 1200, 1600
-
 
 def add_photos(context: SeedContext, submission: Submission, name: str, count: int) -> None:
-    for minutes_before in range(count, 0, -1):
-        taken_at = submission.captured_at - timedelta(minutes=minutes_before)
+    for index in range(count):
+        taken_at = submission.captured_at - timedelta(minutes=count - index)
         photo = DeclaredPhoto(
             id=uuid4(), taken_at=taken_at, width=PHOTO_WIDTH_PX, height=PHOTO_HEIGHT_PX
         )
@@ -26,7 +25,7 @@ def add_photos(context: SeedContext, submission: Submission, name: str, count: i
                 id=photo.id,
                 company_id=context.company.id,
                 submission_id=submission.id,
-                sha256=context.photo_digests[name],
+                sha256=context.photo_digests[name][index],
                 taken_at=taken_at,
                 received_at=submission.received_at,
             )
