@@ -20,6 +20,7 @@ from siteattest.auth.actor import Actor
 from siteattest.errors import DomainError, NotFoundError
 from siteattest.geography import evaluate_fence
 from siteattest.sites.models import Site
+from siteattest.submissions.check_in_flag import refresh_submission_flags
 from siteattest.sync.batch import Batch, Reference
 from siteattest.sync.operation import Operation
 from siteattest.sync.write import CompanyWrite
@@ -32,6 +33,7 @@ class CheckOutRecordedError(DomainError):
 async def reconcile_check_ins(write: CompanyWrite, changed_ids: set[UUID]) -> None:
     await close_overlapping_check_ins(write, changed_ids)
     await refresh_open_alerts(write)
+    await refresh_submission_flags(write, changed_ids)
 
 
 def get_own_check_in(batch: Batch, check_in_id: UUID) -> CheckIn:
