@@ -1,9 +1,6 @@
-import { selectCompany } from '../redux/selectors/identity';
-import { useStoreSelector } from './store';
-import { useNow } from './useNow';
+import { useSubscriptionStatus } from './useSubscriptionStatus';
 
 /** True once the subscription has expired, offline too. Hide every write behind it. */
 export function useIsReadOnly(): boolean {
-  const { expiresAt } = useStoreSelector(selectCompany);
-  return useNow() >= Date.parse(expiresAt);
+  return useSubscriptionStatus().status === 'expired';
 }

@@ -1,7 +1,9 @@
 import type { AxiosAdapter } from 'axios';
 import { createApi } from './api/api';
 import { createCredentials } from './api/credentials';
+import { createInvoiceBilling } from './billing/invoice-billing';
 import type { DeviceServices } from './device-services';
+import { createSocketPush } from './push/socket-push';
 import {
   createSocketRealtime,
   type SocketFactory,
@@ -22,5 +24,12 @@ export function createServices(
   const credentials = createCredentials(device.keychain);
   const api = createApi(apiUrl, credentials, network.adapter);
   const realtime = createSocketRealtime(apiUrl, api, network.createSocket);
-  return { ...device, credentials, api, realtime };
+  return {
+    ...device,
+    credentials,
+    api,
+    realtime,
+    billing: createInvoiceBilling(api),
+    push: createSocketPush(realtime),
+  };
 }

@@ -1,30 +1,40 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
-from siteattest.announcements.schemas import AnnouncementPage, ReadCount, ReadReceipts
+from siteattest.announcements.models import Announcement, AnnouncementRead
+from siteattest.announcements.schemas import ReadCount, ReadReceipts
 from siteattest.announcements.service import (
     count_recent_reads,
     get_announcement,
-    load_older_page,
     load_read_receipts,
+    select_older_ids,
 )
+from siteattest.announcements.sync import ANNOUNCEMENT_TABLE, READ_TABLE
 from siteattest.auth.dependencies import CurrentActor
 from siteattest.resources import DatabaseSession
+from siteattest.sync.rows import build_changes_response, read_visible_rows
+from siteattest.sync.schemas import ChangesResponse
+from siteattest.sync.tables import Filter, SyncTable
 
 router = APIRouter(tags=["announcements"])
 
 
-@router.get("/announcements")
+@router.get("/announcements", response_model=ChangesResponse)
 async def list_older_announcements(
     before_id: Annotated[UUID, Query(alias="beforeId")],
     actor: CurrentActor,
     session: DatabaseSession,
-) -> AnnouncementPage:
-    """The page that follows the announcement `beforeId`. The recent ones arrive by sync."""
+) -> Response:
+    """The page of announcements sent before `beforeId`, with the caller's own reads."""
     before = await get_announcement(session, actor.company_id, before_id)
-    return await load_older_page(session, actor, before)
+    older_ids = select_older_ids(before)
+    filters_by_table: dict[SyncTable, Filter] = {
+        ANNOUNCEMENT_TABLE: Announcement.id.in_(older_ids),
+        READ_TABLE: AnnouncementRead.announcement_id.in_(older_ids),
+    }
+    return build_changes_response(await read_visible_rows(session, actor, filters_by_table))
 
 
 @router.get("/announcements/read-counts")

@@ -27,14 +27,6 @@ class ReadMark(Schema):
     is_read: Literal[True]
 
 
-class AnnouncementPage(Schema):
-    # Newest first.
-    announcements: list[AnnouncementRow]
-    # The announcements of this page that the caller has read.
-    read_ids: list[UUID]
-    has_more: bool
-
-
 class ReadReceipts(Schema):
     """The recipients are the active members other than the author."""
 

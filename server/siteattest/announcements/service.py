@@ -1,42 +1,31 @@
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select, tuple_
+from sqlalchemy import Select, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from siteattest.announcements.models import Announcement, AnnouncementRead
-from siteattest.announcements.schemas import (
-    AnnouncementPage,
-    AnnouncementRow,
-    ReadCount,
-    ReadReceipts,
-)
-from siteattest.auth.actor import Actor
+from siteattest.announcements.schemas import ReadCount, ReadReceipts
 from siteattest.errors import NotFoundError
 from siteattest.members.models import Member
-from siteattest.sync.tables import Filter
 
 # The size of a snapshot's feed and of each older page.
 PAGE_SIZE = 30
-NEWEST_FIRST = (Announcement.sent_at.desc(), Announcement.id.desc())
 
 IS_RECIPIENT = (
     (Member.company_id == Announcement.company_id)
     & (Member.id != Announcement.author_id)
     & Member.active
 )
-
-
-def build_read_filter(member_id: SQLColumnExpression[UUID] | UUID) -> Filter:
-    return (AnnouncementRead.announcement_id == Announcement.id) & (
-        AnnouncementRead.member_id == member_id
-    )
+IS_RECIPIENT_READ = (AnnouncementRead.announcement_id == Announcement.id) & (
+    AnnouncementRead.member_id == Member.id
+)
 
 
 def select_recent_ids(company_id: UUID) -> Select[UUID]:
     return (
         select(Announcement.id)
         .where(Announcement.company_id == company_id)
-        .order_by(*NEWEST_FIRST)
+        .order_by(Announcement.sent_at.desc(), Announcement.id.desc())
         .limit(PAGE_SIZE)
         .correlate(None)
     )
@@ -51,31 +40,16 @@ async def get_announcement(
     return announcement
 
 
-async def load_older_page(
-    session: AsyncSession, actor: Actor, before: Announcement
-) -> AnnouncementPage:
-    query = (
-        select(Announcement, AnnouncementRead.id.is_not(None))
-        .outerjoin(AnnouncementRead, build_read_filter(actor.member_id))
-        .where(Announcement.company_id == actor.company_id)
-        .where(tuple_(Announcement.sent_at, Announcement.id) < (before.sent_at, before.id))
-        .order_by(*NEWEST_FIRST)
-        .limit(PAGE_SIZE + 1)
-    )
-    rows = (await session.execute(query)).all()
-    page_rows = rows[:PAGE_SIZE]
-    return AnnouncementPage(
-        announcements=[AnnouncementRow.model_validate(row) for row, _ in page_rows],
-        read_ids=[row.id for row, is_read in page_rows if is_read],
-        has_more=len(rows) > PAGE_SIZE,
-    )
+def select_older_ids(before: Announcement) -> Select[UUID]:
+    is_older = tuple_(Announcement.sent_at, Announcement.id) < (before.sent_at, before.id)
+    return select_recent_ids(before.company_id).where(is_older)
 
 
 async def load_read_receipts(session: AsyncSession, announcement: Announcement) -> ReadReceipts:
     query = (
         select(Member.id, AnnouncementRead.id.is_not(None))
         .join(Announcement, IS_RECIPIENT)
-        .outerjoin(AnnouncementRead, build_read_filter(Member.id))
+        .outerjoin(AnnouncementRead, IS_RECIPIENT_READ)
         .where(Announcement.id == announcement.id)
         .order_by(Member.name, Member.id)
     )
@@ -95,7 +69,7 @@ async def count_recent_reads(session: AsyncSession, company_id: UUID) -> list[Re
         )
         .select_from(Announcement)
         .outerjoin(Member, IS_RECIPIENT)
-        .outerjoin(AnnouncementRead, build_read_filter(Member.id))
+        .outerjoin(AnnouncementRead, IS_RECIPIENT_READ)
         .where(Announcement.id.in_(select_recent_ids(company_id)))
         .group_by(Announcement.id)
     )
