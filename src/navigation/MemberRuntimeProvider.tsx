@@ -1,15 +1,9 @@
 import pLimit from 'p-limit';
-import {
-  useCallback,
-  useEffect,
-  useState,
-  type JSX,
-  type ReactNode,
-} from 'react';
+import { useEffect, useState, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { MemberRuntimeContext, useServices } from '../hooks/contexts';
-import { useOnForeground } from '../hooks/useOnForeground';
 import { StartupErrorScreen } from '../screens/sync/StartupErrorScreen';
 import type { Session } from '../services/api/credentials';
 import { startMemberRuntime, type MemberRuntime } from '../sync/member-runtime';
@@ -44,12 +38,20 @@ export function MemberRuntimeProvider({
       void runInOrder(async () => (await starting)?.stop()).catch(recordError);
   }, [services, session, attemptCount]);
 
-  useOnForeground(
-    useCallback(
-      () => void (runtime !== 'failed' && runtime?.engine.syncNow()),
-      [runtime],
-    ),
-  );
+  useEffect(() => {
+    if (runtime === null || runtime === 'failed') {
+      return undefined;
+    }
+    const subscription = AppState.addEventListener('change', state => {
+      // Timers stop in the background, so the throttled cache write must happen now.
+      const work =
+        state === 'active'
+          ? runtime.engine.syncNow()
+          : runtime.store.saveCache();
+      work.catch(services.crashReports.recordError);
+    });
+    return () => subscription.remove();
+  }, [runtime, services]);
 
   if (runtime === 'failed') {
     return (

@@ -38,7 +38,6 @@ async function killAndRestart(phone: TestPhone, runtime: MemberRuntime) {
 
 async function startOffline(tasks = [task]) {
   const started = await startSyncedPhone({ rows: { tasks } });
-  await started.runtime.store.saveCache();
   started.phone.setAirplaneMode(true);
   return started;
 }

@@ -75,6 +75,10 @@ export async function pullChanges(context: SyncContext): Promise<boolean> {
 
   const previousError = store.getState().connection.pullError;
   store.dispatch(pullCompleted(outcome));
+  if (outcome.isSnapshot) {
+    // A delta can wait for the throttled write, but without this there may be no cache at all.
+    await store.saveCache().catch(context.services.crashReports.recordError);
+  }
   store.dispatch(syncCompleted(Date.now()));
   store.dispatch(connectionChanged({ pullError: null }));
   if (previousError || outcome.isSnapshot) {

@@ -9,7 +9,8 @@ import { openStateFile, type StateFile } from '../../services/files/state-file';
 
 /** Increment it when a row's shape changes. A cache of another version is pulled again. */
 const CACHE_VERSION = 1;
-const WRITE_THROTTLE_MS = 1000;
+// redux-persist waits this long for each changed top-level key.
+const WRITE_THROTTLE_MS = 500;
 
 export interface CacheStorage {
   persist<TState extends object>(
