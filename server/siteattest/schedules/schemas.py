@@ -39,6 +39,7 @@ class ShiftRow(Schema):
     series_id: UUID | None
     occurrence_date: date | None
     deleted: bool
+    updated_at: datetime
 
 
 class SeriesRow(Schema):
@@ -48,6 +49,7 @@ class SeriesRow(Schema):
     weekdays: list[int]
     starts_on: date
     ends_on: date | None
+    updated_at: datetime
 
 
 class TaskSeriesRow(SeriesRow):

@@ -1,3 +1,18 @@
 export type ScheduleRoutes = {
-  TaskEditor: { taskId?: string; siteId?: string; dueAtMs?: number };
+  /** With neither `taskId` nor `seriesId`, the other parameters prefill a new task. */
+  TaskEditor: {
+    taskId?: string;
+    seriesId?: string;
+    siteId?: string;
+    dueAtMs?: number;
+  };
+  TaskSeriesList: { siteId: string };
+  /** With neither `shiftId` nor `seriesId`, the other parameters prefill a new shift. */
+  ShiftEditor: {
+    shiftId?: string;
+    seriesId?: string;
+    siteId?: string;
+    memberId?: string;
+    date?: string;
+  };
 };
