@@ -1,3 +1,48 @@
-export function ReviewScreen(): null {
-  return null;
+import { useState, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { PageTitle } from '../../components/layout/PageTitle';
+import { Stack } from '../../components/layout/Stack';
+import { TabScreen } from '../../containers/TabScreen';
+import { useStoreSelector } from '../../hooks/store';
+import { selectReviewQueueCount } from '../../redux/selectors/review';
+import { HistoryList } from '../evidence/HistoryList';
+import { PendingList } from './PendingList';
+
+type Segment = 'pending' | 'history';
+
+export function ReviewScreen(): JSX.Element {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState<Segment>('pending');
+  const pendingCount = useStoreSelector(selectReviewQueueCount);
+
+  const header = (
+    <Stack gap="xs">
+      <PageTitle title={t('navigation.tabs.review')} />
+      <SegmentedControl<Segment>
+        label={t('navigation.tabs.review')}
+        value={segment}
+        onChange={setSegment}
+        options={[
+          {
+            value: 'pending',
+            label: t('review.segments.pending', { total: pendingCount }),
+          },
+          { value: 'history', label: t('review.segments.history') },
+        ]}
+      />
+    </Stack>
+  );
+
+  return (
+    <TabScreen>
+      {segment === 'pending' && (
+        <PendingList
+          header={header}
+          onOpenHistory={() => setSegment('history')}
+        />
+      )}
+      {segment === 'history' && <HistoryList header={header} />}
+    </TabScreen>
+  );
 }

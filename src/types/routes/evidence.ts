@@ -1,5 +1,5 @@
 export type EvidenceRoutes = {
   SubmissionReview: { submissionId: string };
-  EvidenceDetail: { taskId: string; submissionId: string };
+  EvidenceDetail: { taskId: string };
   MySubmissions: undefined;
 };

@@ -1,0 +1,80 @@
+import type { JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/layout/Row';
+import { useStoreSelector } from '../../hooks/store';
+import { selectMembers } from '../../redux/selectors/members';
+import { selectSites } from '../../redux/selectors/sites';
+import { sortBy } from '../../utils/collections';
+import type { EvidenceFilter } from '../../utils/evidence-filter';
+import { DateFilter } from './DateFilter';
+import { OptionFilter } from './OptionFilter';
+
+const STATUSES = ['pending', 'approved', 'rejected'] as const;
+
+export interface FilterRowProps {
+  filter: EvidenceFilter;
+  onChange: (filter: EvidenceFilter) => void;
+  isMemberHidden: boolean;
+}
+
+export function FilterRow({
+  filter,
+  onChange,
+  isMemberHidden,
+}: FilterRowProps): JSX.Element {
+  const { t } = useTranslation();
+  const sites = useStoreSelector(selectSites);
+  const members = useStoreSelector(selectMembers);
+  const { startDate, endDate } = filter;
+
+  return (
+    <Row gap="xs" wrap>
+      <OptionFilter
+        title={t('review.filter.site')}
+        anyLabel={t('review.filter.allSites')}
+        options={sortBy(sites, site => Number(site.archived)).map(site => ({
+          value: site.id,
+          label: site.name,
+          description: site.archived ? t('review.filter.archived') : undefined,
+        }))}
+        value={filter.siteId}
+        onChange={siteId => onChange({ ...filter, siteId })}
+      />
+      {!isMemberHidden && (
+        <OptionFilter
+          title={t('review.filter.member')}
+          anyLabel={t('review.filter.allMembers')}
+          options={sortBy(members, row => Number(!row.active)).map(member => ({
+            value: member.id,
+            label: member.name,
+            description: member.active
+              ? undefined
+              : t('review.filter.deactivated'),
+          }))}
+          value={filter.memberId}
+          onChange={memberId => onChange({ ...filter, memberId })}
+        />
+      )}
+      <OptionFilter
+        title={t('review.filter.status')}
+        anyLabel={t('review.filter.allStatuses')}
+        options={STATUSES.map(status => ({
+          value: status,
+          label: t(`review.status.${status}`),
+        }))}
+        value={filter.status}
+        onChange={status => onChange({ ...filter, status })}
+      />
+      <DateFilter
+        value={startDate && endDate ? { startDate, endDate } : undefined}
+        onChange={range =>
+          onChange({
+            ...filter,
+            startDate: range?.startDate,
+            endDate: range?.endDate,
+          })
+        }
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import { useEffect, useState } from 'react';
+import { useStoreDispatch } from '../../hooks/store';
+import { useAction, type Action } from '../../hooks/useAction';
+import { enqueueOperation } from '../../redux/thunks/queue';
+import type { Schemas, Submission } from '../../types/rows';
+
+/** Longer than a double tap, whose second tap would land on the next submission's button. */
+export const DECISION_COOLDOWN_MS = 600;
+
+export interface DecisionAction extends Action<
+  [Submission, Schemas['Decision']]
+> {
+  /** While true, `run` does nothing. */
+  isLocked: boolean;
+}
+
+export function useDecision(): DecisionAction {
+  const dispatch = useStoreDispatch();
+  const [isCoolingDown, setIsCoolingDown] = useState(false);
+  const action = useAction(
+    async (submission: Submission, payload: Schemas['Decision']) => {
+      await dispatch(
+        enqueueOperation(
+          {
+            entity: 'submission',
+            op: 'update',
+            entityId: submission.id,
+            payload,
+          },
+          { subject: submission.taskTitle },
+        ),
+      );
+      setIsCoolingDown(true);
+    },
+  );
+
+  useEffect(() => {
+    if (isCoolingDown) {
+      const timer = setTimeout(setIsCoolingDown, DECISION_COOLDOWN_MS, false);
+      return () => clearTimeout(timer);
+    }
+  }, [isCoolingDown]);
+
+  const isLocked = action.isPending || isCoolingDown;
+  return {
+    ...action,
+    isLocked,
+    run: async (submission, payload) =>
+      !isLocked && action.run(submission, payload),
+  };
+}
