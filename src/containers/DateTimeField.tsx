@@ -8,14 +8,17 @@ import {
   type SelectFieldProps,
 } from '../components/inputs/SelectField';
 import { useServices } from '../hooks/contexts';
+import { moment } from '../utils/dates';
 import { formatLocalDate } from '../utils/wall-clock';
+
+const PICKER_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 export interface DateTimeFieldProps extends Pick<
   SelectFieldProps,
-  'label' | 'error' | 'hint' | 'disabled'
+  'label' | 'placeholder' | 'error' | 'hint' | 'disabled'
 > {
   mode: 'date' | 'time';
-  /** `YYYY-MM-DD` or `HH:mm`. `resolveInstant` places it in a time zone. */
+  /** `YYYY-MM-DD` or `HH:mm`, or empty while unset. `resolveInstant` places it in a time zone. */
   value: string;
   onChange: (value: string) => void;
 }
@@ -39,13 +42,13 @@ export function DateTimeField({
       <SelectField
         {...fieldProps}
         icon={mode === 'date' ? Calendar : Clock}
-        value={mode === 'date' ? formatLocalDate(value) : value}
+        value={mode === 'date' && value ? formatLocalDate(value) : value}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
         <DateTimePicker
           mode={mode}
-          value={value}
+          value={value || moment().format(PICKER_FORMATS[mode])}
           title={fieldProps.label}
           onConfirm={confirmValue}
           onDismiss={() => setIsPicking(false)}

@@ -4,7 +4,9 @@ export type ScheduleRoutes = {
     taskId?: string;
     seriesId?: string;
     siteId?: string;
+    /** The start of the day on which it is due. */
     dueAtMs?: number;
+    isRepeating?: boolean;
   };
   TaskSeriesList: { siteId: string };
   /** With neither `shiftId` nor `seriesId`, the other parameters prefill a new shift. */
