@@ -1,8 +1,12 @@
 from codecs import BOM_UTF8
 from datetime import timedelta
+from typing import get_args
 
 import pytest
 
+from siteattest.attendance.schemas import CheckInFlag
+from siteattest.reports.translations import REPORT_COPY
+from siteattest.schemas import Language
 from tests.reports.builders import (
     DUE_AT,
     MONTH,
@@ -96,3 +100,8 @@ async def test_headers_follow_the_requesters_language(factory, team):
 
 async def test_monthly_export_without_a_month_returns_422(team):
     assert (await team.manager.get("/reports/export", kind="summary_csv")).status_code == 422
+
+
+@pytest.mark.parametrize("language", get_args(Language))
+def test_every_check_in_flag_has_a_label(language):
+    assert set(REPORT_COPY[language].check_in_flags) == set(get_args(CheckInFlag))

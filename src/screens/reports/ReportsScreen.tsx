@@ -1,3 +1,140 @@
-export function ReportsScreen(): null {
-  return null;
+import { useState, type JSX } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/indicators/Notice';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { PageTitle } from '../../components/layout/PageTitle';
+import { Stack } from '../../components/layout/Stack';
+import { List } from '../../components/lists/List';
+import { EmptyState } from '../../components/states/EmptyState';
+import { ErrorState } from '../../components/states/ErrorState';
+import { SkeletonList } from '../../components/states/SkeletonList';
+import { MonthSwitcher } from '../../containers/MonthSwitcher';
+import { TabScreen } from '../../containers/TabScreen';
+import { useStoreSelector } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
+import { useRow } from '../../hooks/useRow';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { selectCompany } from '../../redux/selectors/identity';
+import { selectIsOffline } from '../../redux/selectors/sync';
+import {
+  formatCalendarPeriod,
+  getCalendarPeriod,
+} from '../../utils/calendar-period';
+import { ClientProofCard } from './ClientProofCard';
+import { CompletenessCard } from './CompletenessCard';
+import { ExportButtons } from './ExportButtons';
+import { hasActivity } from './report-figures';
+import { ReportOverview } from './ReportOverview';
+import { ReportRowCard } from './ReportRowCard';
+import { SiteFilter } from './SiteFilter';
+
+type Breakdown = 'sites' | 'members';
+
+export function ReportsScreen(): JSX.Element {
+  const { t } = useTranslation();
+  const { timeZone } = useStoreSelector(selectCompany);
+  const [monthOffset, setMonthOffset] = useState(0);
+  const [chosenSiteId, setChosenSiteId] = useState<string>();
+  const [breakdown, setBreakdown] = useState<Breakdown>('sites');
+  // The filter falls back to all sites if the member loses the chosen one.
+  const site = useRow('sites', chosenSiteId);
+  const month = formatCalendarPeriod(
+    getCalendarPeriod('month', useNow(), timeZone, monthOffset),
+    'YYYY-MM',
+  );
+  const filters = { month, siteId: site?.id };
+  const query = useServerQuery('/reports/summary', { query: filters });
+  const isOffline = useStoreSelector(selectIsOffline) || query.isOffline;
+  const summary =
+    query.data && hasActivity(query.data) ? query.data : undefined;
+  const staleMessage = isOffline
+    ? t('reports.offlineStale')
+    : query.errorMessage;
+
+  function renderPlaceholder(): JSX.Element {
+    if (query.data) {
+      return (
+        <Stack gap="md">
+          <EmptyState
+            illustration="reports"
+            title={t('reports.emptyTitle')}
+            message={t('reports.emptyMessage')}
+          />
+          {query.data.unsyncedMembers.length > 0 && (
+            <CompletenessCard summary={query.data} />
+          )}
+          <ClientProofCard {...filters} />
+        </Stack>
+      );
+    }
+    if (isOffline) {
+      return (
+        <ErrorState
+          isOffline
+          message={t('reports.offline')}
+          onRetry={query.refetch}
+        />
+      );
+    }
+    return query.errorMessage ? (
+      <ErrorState message={query.errorMessage} onRetry={query.refetch} />
+    ) : (
+      <SkeletonList />
+    );
+  }
+
+  const header = (
+    <Stack gap="md">
+      <Stack gap="xs">
+        <PageTitle
+          title={t('navigation.tabs.reports')}
+          action={<SiteFilter site={site} onChange={setChosenSiteId} />}
+        />
+        <MonthSwitcher monthOffset={monthOffset} onChange={setMonthOffset} />
+      </Stack>
+      {query.data && staleMessage && (
+        <Notice
+          tone="warning"
+          message={staleMessage}
+          actionLabel={t('common.retry')}
+          onPress={query.refetch}
+        />
+      )}
+      {summary && (
+        <>
+          <ReportOverview summary={summary} />
+          <ExportButtons {...filters} disabled={isOffline} />
+          <CompletenessCard summary={summary} />
+          <ClientProofCard {...filters} />
+          <SegmentedControl<Breakdown>
+            label={t('reports.rows.groupLabel')}
+            options={[
+              { value: 'sites', label: t('reports.rows.bySite') },
+              { value: 'members', label: t('reports.rows.byPerson') },
+            ]}
+            value={breakdown}
+            onChange={setBreakdown}
+          />
+        </>
+      )}
+    </Stack>
+  );
+  const inactiveLabel = t(
+    breakdown === 'sites' ? 'reports.archived' : 'reports.deactivated',
+  );
+
+  return (
+    <TabScreen>
+      <List
+        data={summary?.[breakdown] ?? []}
+        keyExtractor={row => row.id}
+        renderItem={({ item }) => (
+          <ReportRowCard row={item} inactiveLabel={inactiveLabel} />
+        )}
+        onRefresh={query.refetch}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderPlaceholder()}
+      />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,124 @@
+import type { TFunction } from 'i18next';
+import type { Phone } from '../support/phone';
+import { capture, expect, test } from '../support/screenshots';
+
+function pressButton(phone: Phone, name: string) {
+  return phone.getByRole('button', { name }).click();
+}
+
+function openReports(phone: Phone, t: TFunction) {
+  return phone.getByRole('tab', { name: t('navigation.tabs.reports') }).click();
+}
+
+function openPreviousMonth(phone: Phone) {
+  const switcherLabel = phone.getByRole('heading', { name: /\d{4}$/ });
+  return switcherLabel.locator('..').getByRole('button').first().click();
+}
+
+async function scrollDown(phone: Phone, distancePx: number) {
+  await phone.mouse.move(180, 320);
+  await phone.mouse.wheel(0, distancePx);
+}
+
+test('monthly report', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('owner');
+  await openReports(phone, t);
+  await openPreviousMonth(phone);
+  await expect(phone.getByText(t('reports.chart.title'))).toBeVisible();
+  await capture(phone, 'reports-month');
+
+  await pressButton(phone, t('reports.allSites'));
+  await capture(phone, 'reports-site-filter');
+  await phone.getByRole('radio', { name: t('reports.allSites') }).click();
+
+  await scrollDown(phone, 600);
+  await capture(phone, 'reports-by-site');
+  await phone.getByText(t('reports.rows.byPerson')).click();
+  await scrollDown(phone, 300);
+  await capture(phone, 'reports-by-person');
+});
+
+test('payroll check and exports', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('owner');
+  await openReports(phone, t);
+  const cardTitle = phone.getByText(t('reports.completeness.incompleteTitle'));
+  await cardTitle.locator('..').getByRole('button').first().click();
+  await capture(phone, 'reports-payroll-issue');
+  await phone.keyboard.press('Escape');
+  await capture(phone, 'reports-payroll-check');
+
+  await pressButton(phone, t('reports.export.csv'));
+  await capture(phone, 'reports-csv-sheet');
+  await phone.keyboard.press('Escape');
+
+  await pressButton(phone, t('reports.export.pdf'));
+  await expect(phone.getByText(t('reports.export.share'))).toBeVisible({
+    timeout: 30_000,
+  });
+  await capture(phone, 'reports-pdf-preview');
+});
+
+test('export in progress, then interrupted', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('manager');
+  const response = Promise.withResolvers<void>();
+  await phone.route('**/reports/export*', route =>
+    response.promise.then(() => route.abort()),
+  );
+  await openReports(phone, t);
+  await pressButton(phone, t('reports.export.pdf'));
+  await capture(phone, 'reports-pdf-progress');
+
+  response.resolve();
+  await capture(phone, 'reports-pdf-offline');
+});
+
+test('report without an answer', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('manager');
+  const response = Promise.withResolvers<void>();
+  await phone.route('**/reports/summary*', route =>
+    response.promise.then(() => route.fulfill({ status: 429, json: {} })),
+  );
+  await openReports(phone, t);
+  await capture(phone, 'reports-loading');
+
+  response.resolve();
+  await capture(phone, 'reports-error');
+
+  await phone.setAirplaneMode(true);
+  await capture(phone, 'reports-offline');
+});
+
+test('report loaded before going offline', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('manager');
+  await openReports(phone, t);
+  await expect(phone.getByText(t('reports.chart.title'))).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await capture(phone, 'reports-offline-loaded');
+});
+
+test('empty month and client proof', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.manager);
+  await openReports(phone, t);
+  await expect(phone.getByText(t('reports.emptyTitle'))).toBeVisible();
+  await capture(phone, 'reports-empty');
+
+  await pressButton(phone, t('reports.proof.title'));
+  await capture(phone, 'reports-proof');
+
+  await pressButton(phone, t('reports.proof.shareLink'));
+  await phone.waitForSharedText();
+  await scrollDown(phone, 600);
+  await capture(phone, 'reports-proof-link');
+
+  await pressButton(
+    phone,
+    t('reports.proof.revokeLabel', { site: company.site.name }),
+  );
+  await capture(phone, 'reports-proof-revoke');
+  await pressButton(phone, t('common.cancel'));
+
+  await pressButton(phone, t('reports.proof.startDate'));
+  await phone.pickDateTime('2025-01-01');
+  await phone.setAirplaneMode(true);
+  await capture(phone, 'reports-proof-invalid-offline');
+});
