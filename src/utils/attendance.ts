@@ -1,4 +1,5 @@
 import type { Member, TableRow } from '../types/rows';
+import type { Shift } from '../types/schedules';
 import { HOUR_MS, MINUTE_MS } from './dates';
 import type { LocationFlag } from './distance';
 
@@ -6,7 +7,6 @@ export type CheckIn = TableRow<'checkIns'>;
 export type CheckInFlag = CheckIn['flags'][number];
 export type HistoryEntry = CheckIn['history'][number];
 export type ShiftAlert = TableRow<'shiftAlerts'>;
-type Shift = TableRow<'shifts'>;
 
 /** A longer check-in is flagged `missedCheckOut`. */
 export const MAX_CHECK_IN_MS = 16 * HOUR_MS;
@@ -141,4 +141,8 @@ export function canConfirmHours(
   memberId: string,
 ): boolean {
   return manager.role === 'owner' || manager.id !== memberId;
+}
+
+export function findLocationFlag(checkIn: CheckIn): LocationFlag | undefined {
+  return LOCATION_FLAGS.find(flag => checkIn.flags.includes(flag));
 }

@@ -1,10 +1,9 @@
 import type { Coordinates } from '../services/views/views';
-import type { Site, TableRow } from '../types/rows';
+import type { Site } from '../types/rows';
+import type { Shift } from '../types/schedules';
 import { sortBy } from './collections';
 import { HOUR_MS } from './dates';
 import { calculateDistanceMeters } from './distance';
-
-type Shift = TableRow<'shifts'>;
 
 const EARLY_ARRIVAL_MS = 2 * HOUR_MS;
 

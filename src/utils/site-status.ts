@@ -1,4 +1,5 @@
-import type { Site, TableRow } from '../types/rows';
+import type { Site } from '../types/rows';
+import type { Shift } from '../types/schedules';
 import {
   isCheckInForShift,
   isForgotten,
@@ -11,8 +12,6 @@ import {
 import { sortBy } from './collections';
 import { HOUR_MS } from './dates';
 import type { TaskProgress } from './task-status';
-
-type Shift = TableRow<'shifts'>;
 
 /** The live view reaches this far each way, so that the morning still shows the night. */
 const LIVE_WINDOW_MS = 12 * HOUR_MS;

@@ -1,12 +1,7 @@
 /** Converts between instants and the date and wall-clock times that people type for them. */
 import type { CheckIn } from './attendance';
-import {
-  formatTime,
-  moment,
-  toIsoString,
-  toMoment,
-  type Instant,
-} from './dates';
+import { formatTime, toIsoString } from './dates';
+import { addDays, getLocalDate, resolveInstant } from './wall-clock';
 
 export interface TypedHours {
   /** `YYYY-MM-DD` */
@@ -23,16 +18,12 @@ export interface WorkPeriod {
 
 type Times = Pick<CheckIn, 'inAt' | 'outAt'>;
 
-export function formatIsoDate(instant: Instant, timeZone: string): string {
-  return toMoment(instant, timeZone).format('YYYY-MM-DD');
-}
-
 export function convertToTypedHours(
   { inAt, outAt }: Times,
   timeZone: string,
 ): TypedHours {
   return {
-    date: formatIsoDate(inAt, timeZone),
+    date: getLocalDate(inAt, timeZone),
     inTime: formatTime(inAt, timeZone),
     outTime: outAt ? formatTime(outAt, timeZone) : '',
   };
@@ -45,10 +36,8 @@ export function resolveOutAt(
   timeZone: string,
 ): string {
   const dayOffset = outTime < formatTime(inAt, timeZone) ? 1 : 0;
-  const date = toMoment(inAt, timeZone)
-    .add(dayOffset, 'days')
-    .format('YYYY-MM-DD');
-  const outMs = moment.tz(`${date} ${outTime}`, timeZone).valueOf();
+  const date = addDays(getLocalDate(inAt, timeZone), dayOffset);
+  const outMs = Date.parse(resolveInstant(date, outTime, timeZone));
   return toIsoString(Math.max(outMs, Date.parse(inAt)));
 }
 
@@ -64,7 +53,7 @@ export function resolveWorkPeriod(
   const inAt =
     original && isSameStart
       ? original.inAt
-      : moment.tz(`${typed.date} ${typed.inTime}`, timeZone).toISOString();
+      : resolveInstant(typed.date, typed.inTime, timeZone);
   if (original?.outAt && isSameStart && previous.outTime === typed.outTime) {
     return { inAt, outAt: original.outAt };
   }

@@ -1,5 +1,4 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { Site } from '../../types/rows';
 import {
   isUnconfirmed,
   sumWorkedMs,
@@ -7,7 +6,7 @@ import {
 } from '../../utils/attendance';
 import { groupBy, sortBy } from '../../utils/collections';
 import { toMoment } from '../../utils/dates';
-import { hasSite } from '../../utils/roles';
+import { hasRole, hasSite } from '../../utils/roles';
 import {
   buildSiteStatus,
   sortWorstFirst,
@@ -15,6 +14,8 @@ import {
 } from '../../utils/site-status';
 import type { RootState } from '../store';
 import { selectCompany, selectCurrentMember, selectMemberId } from './identity';
+import { selectActiveMembers, selectMembers } from './members';
+import { selectSites } from './sites';
 import { createRowIndex, selectRows, selectTable } from './tables';
 import { selectTodayTasks } from './tasks';
 
@@ -29,10 +30,6 @@ const selectNow = (_state: RootState, nowMs: number) => nowMs;
 
 export const selectCheckInsByMember = createRowIndex(
   'checkIns',
-  row => row.memberId,
-);
-export const selectShiftsByMember = createRowIndex(
-  'shifts',
   row => row.memberId,
 );
 const selectCheckInsBySite = createRowIndex('checkIns', row => row.siteId);
@@ -71,13 +68,9 @@ export const selectUnconfirmedCheckIns = createSelector(
 );
 
 const selectOwnSites = createSelector(
-  (state: RootState) => selectRows(state, 'sites'),
+  selectSites,
   selectCurrentMember,
-  (sites, member): Site[] =>
-    sortBy(
-      sites.filter(site => hasSite(member, site.id)),
-      site => site.name.toLowerCase(),
-    ),
+  (sites, member) => sites.filter(site => hasSite(member, site.id)),
 );
 
 export const selectCheckInSites = createSelector(selectOwnSites, sites =>
@@ -133,17 +126,21 @@ export function selectOnSiteCount(state: RootState, nowMs: number): number {
   );
 }
 
-/** The members who share a site with this one, by name. Deactivated members keep their hours. */
+/** The members who share a site with this one. Deactivated members keep their hours. */
 export const selectSiteColleagues = createSelector(
-  (state: RootState) => selectRows(state, 'members'),
+  selectMembers,
   selectCurrentMember,
   (members, viewer) =>
-    sortBy(
-      members.filter(
-        member =>
-          viewer.role === 'owner' ||
-          viewer.siteIds.some(siteId => hasSite(member, siteId)),
-      ),
-      member => member.name.toLowerCase(),
+    members.filter(
+      member =>
+        viewer.role === 'owner' ||
+        viewer.siteIds.some(siteId => hasSite(member, siteId)),
     ),
+);
+
+/** The members whose sites this one may change. Only the Owner assigns a Manager. */
+export const selectAssignableMembers = createSelector(
+  selectActiveMembers,
+  selectCurrentMember,
+  (members, editor) => members.filter(member => !hasRole(member, editor.role)),
 );

@@ -11,10 +11,14 @@ import { enqueueOperation, releaseItem } from './queue';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
-interface LocationSource {
-  /** A fix from just before the tap. It stands if no newer one arrives in time. */
+export interface LocationSource {
+  /** A fix from just before the tap. It stands if the app stops before `requestFix` answers. */
   recentFix: LocationFix | null;
   requestFix: () => Promise<LocationResult>;
+}
+
+export interface PendingFix {
+  locationResult: Promise<LocationResult>;
 }
 
 /** Saves the tap to disk at once, then holds it in the queue until its fix is known. */
@@ -22,7 +26,7 @@ function enqueueWithFix(
   subject: string,
   { recentFix, requestFix }: LocationSource,
   buildInput: (fix: LocationFix | null) => OperationInput,
-): Thunk<{ locationResult: Promise<LocationResult> }> {
+): Thunk<PendingFix> {
   return async (dispatch, _getState, { services }) => {
     const deadlineMs = Date.now() + FIX_TIMEOUT_MS;
     const itemId = await dispatch(
@@ -34,11 +38,9 @@ function enqueueWithFix(
 
     async function attachFix(): Promise<LocationResult> {
       const result = await requestFix();
+      const newFix = result.status === 'located' ? result.fix : null;
       // A suspended app can deliver a fix much later, from somewhere else.
-      const fix =
-        result.status === 'located' && Date.now() < deadlineMs
-          ? result.fix
-          : recentFix;
+      const fix = Date.now() < deadlineMs ? newFix : recentFix;
       await dispatch(releaseItem(itemId, buildInput(fix))).catch(
         services.crashReports.recordError,
       );
@@ -52,7 +54,7 @@ function enqueueWithFix(
 export function checkInAtSite(
   site: Site,
   source: LocationSource,
-): ReturnType<typeof enqueueWithFix> {
+): Thunk<PendingFix> {
   const entityId = createId();
   const inAt = toIsoString(Date.now());
   return enqueueWithFix(site.name, source, fix => ({
@@ -67,7 +69,7 @@ export function checkOutOfSite(
   checkInId: string,
   siteName: string,
   source: LocationSource,
-): ReturnType<typeof enqueueWithFix> {
+): Thunk<PendingFix> {
   const outAt = toIsoString(Date.now());
   return enqueueWithFix(siteName, source, fix => ({
     entity: 'checkIn',
