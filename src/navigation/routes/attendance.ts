@@ -9,7 +9,7 @@ import type { Feature } from './definition';
 
 export const ATTENDANCE_FEATURE: Feature = {
   screens: {
-    SiteCheckIn: { component: SiteCheckInScreen, minimumRole: 'manager' },
+    SiteCheckIn: { component: SiteCheckInScreen, path: 'check-in' },
     SiteEditor: { component: SiteEditorScreen, minimumRole: 'manager' },
     SiteDetail: {
       component: SiteDetailScreen,

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -17,14 +18,14 @@ function PushedFrame(screenProps: TabScreenProps): JSX.Element {
   return <StackScreen title={t('checkIn.title')} {...screenProps} />;
 }
 
-/** A tab for Staff and Supervisors, and a pushed screen for the roles above. */
+/** Both the Check-in tab and the pushed `SiteCheckIn` screen. */
 export function SiteCheckInScreen(): JSX.Element {
   const { t } = useTranslation();
   const isManager = useStoreSelector(state => selectHasRole(state, 'manager'));
   const hasSite = useStoreSelector(
     state => selectCheckInSites(state).length > 0 || !!selectOpenCheckIn(state),
   );
-  const Frame = isManager ? PushedFrame : TabScreen;
+  const Frame = useRoute().name === 'CheckIn' ? TabScreen : PushedFrame;
 
   if (hasSite) {
     return <CheckInView Frame={Frame} />;

@@ -1,7 +1,7 @@
 import type { TableRow } from '../rows';
 
 export type AttendanceRoutes = {
-  /** For the roles without a Check-in tab. */
+  /** For links, and for the roles without a Check-in tab. */
   SiteCheckIn: undefined;
   SiteEditor: { siteId?: string };
   SiteDetail: { siteId: string };
