@@ -10,6 +10,8 @@ export interface DeviceState {
   isCameraDenied: boolean;
   /** Permissions for which the OS has not shown its prompt yet. */
   unrequestedPermissions: PermissionName[];
+  /** Read at launch. When false, a purchase activates its plan at once. */
+  isInvoiceBilling: boolean;
 }
 
 /** The simulated conditions that the stand-ins read. */
@@ -23,6 +25,7 @@ export function createDeviceControls(
     position: 'onSite',
     isCameraDenied: false,
     unrequestedPermissions: [],
+    isInvoiceBilling: false,
     ...overrides,
   });
 }

@@ -1,10 +1,10 @@
 import axios from 'axios';
 import { convertAxiosError } from '../../src/services/api/http-errors';
+import type { BillingService } from '../../src/services/billing/billing';
 import type {
-  BillingService,
   Subscription,
   SubscriptionStatus,
-} from '../../src/services/billing/billing';
+} from '../../src/types/subscription';
 import type { Services } from '../../src/services/services';
 
 export interface FakeBilling extends BillingService {
@@ -21,6 +21,8 @@ export function createFakeBilling({
     path: string,
     body: object,
   ): Promise<Subscription> {
+    // This request refreshes an expired access token, and fails in airplane mode.
+    await api.request('get', '/sync/pull', {});
     const response = await axios
       .post<Subscription>(configuration.apiUrl + path, body, {
         headers: { Authorization: `Bearer ${api.getAccessToken()}` },

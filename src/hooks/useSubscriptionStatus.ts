@@ -1,5 +1,5 @@
 import { selectCompany } from '../redux/selectors/identity';
-import type { SubscriptionStatus } from '../services/billing/billing';
+import type { SubscriptionStatus } from '../types/subscription';
 import { MINUTE_MS } from '../utils/dates';
 import { countDaysLeft, deriveSubscriptionStatus } from '../utils/subscription';
 import { useStoreSelector } from './store';

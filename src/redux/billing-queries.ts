@@ -1,8 +1,5 @@
-import type {
-  BillingService,
-  Plan,
-  Subscription,
-} from '../services/billing/billing';
+import type { BillingService } from '../services/billing/billing';
+import type { Plan, Subscription } from '../types/subscription';
 import { toCodedError } from '../utils/errors';
 import { SERVER_TAG, serverQueries, type QueryError } from './server-queries';
 import type { ThunkContext } from './store';

@@ -142,10 +142,20 @@ export function startNotifier(
     }
   }
 
+  const initialSyncedAtMs = store.getState().lastSync.syncedAtMs;
+  let isRegistered = false;
   let knownCursor = '';
 
   function handleStoreChange(): void {
-    const { cursor } = store.getState().cache;
+    const {
+      cache: { cursor },
+      lastSync,
+    } = store.getState();
+    // Registration needs a connection and a valid access token, which a pull proves.
+    if (!isRegistered && lastSync.syncedAtMs !== initialSyncedAtMs) {
+      isRegistered = true;
+      push.registerDevice().catch(crashReports.recordError);
+    }
     // Only a completed pull moves the cursor, and only then are no earlier rows missing.
     if (cursor !== '' && cursor !== knownCursor) {
       knownCursor = cursor;
@@ -155,9 +165,8 @@ export function startNotifier(
 
   const unsubscribeFunctions = [
     store.subscribe(handleStoreChange),
-    push.onMessage(() => void engine.syncNow()),
+    push.onMessage(engine.syncNow),
   ];
   handleStoreChange();
-  push.registerDevice().catch(crashReports.recordError);
   return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 }

@@ -1,5 +1,5 @@
-import type { Plan, SubscriptionStatus } from '../services/billing/billing';
 import type { Company } from '../types/rows';
+import type { Plan, SubscriptionStatus } from '../types/subscription';
 import { DAY_MS } from './dates';
 
 /** The server applies the same rule to the same dates. */

@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../../App';
 import { createServices } from '../../../src/services/create-services';
@@ -12,6 +11,7 @@ import {
   createControlledSocketFactory,
 } from '../../stand-ins/browser/controlled-network';
 import { createPersistedControls } from '../../stand-ins/browser/session-storage';
+import { createFakeBilling } from '../../stand-ins/fake-billing';
 import { createObservable } from '../../stand-ins/observable';
 import { API_URL } from '../api-url';
 import { consumeLaunchOptions, getPhoneUrl } from '../launch-options';
@@ -29,6 +29,7 @@ const services = createServices(device, {
   adapter: createControlledAdapter(controls),
   createSocket: createControlledSocketFactory(controls),
 });
+const fakeBilling = createFakeBilling(services);
 
 window.phone = {
   controls,
@@ -37,12 +38,7 @@ window.phone = {
   shareHistory: device.share.history,
   openLink: device.notifications.pressLink,
   restart: options => location.replace(getPhoneUrl(options)),
-  setSubscriptionStatus: status =>
-    axios.post(
-      `${API_URL}/dev/subscription`,
-      { status },
-      { headers: { Authorization: `Bearer ${services.api.getAccessToken()}` } },
-    ),
+  setSubscriptionStatus: fakeBilling.setStatus,
 };
 
 async function launchApp(): Promise<void> {
@@ -56,8 +52,11 @@ async function launchApp(): Promise<void> {
     const preferences = (await preferencesFile.read()) ?? DEFAULT_PREFERENCES;
     await preferencesFile.write({ ...preferences, appearance: options.theme });
   }
+  const billing = controls.getState().isInvoiceBilling
+    ? services.billing
+    : fakeBilling;
   createRoot(document.getElementById('root')!).render(
-    <App services={services} />,
+    <App services={{ ...services, billing }} />,
   );
 }
 

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+const MAX_SHOWN_ID_COUNT = 1000;
+
 /** The server times of the newest rows that have been considered for a notification. */
 export interface NotificationCursor {
   announcementSentAtMs: number;
@@ -10,12 +12,15 @@ export interface NotificationCursor {
 export interface NoticesState {
   /** Null until the first pull of this sign-in. */
   notificationCursor: NotificationCursor | null;
+  /** For `useNotifyOnce`, oldest first. */
+  shownNotificationIds: string[];
   hasSeenNotificationPrimer: boolean;
   isSetupListHidden: boolean;
 }
 
 const initialState: NoticesState = {
   notificationCursor: null,
+  shownNotificationIds: [],
   hasSeenNotificationPrimer: false,
   isSetupListHidden: false,
 };
@@ -30,6 +35,12 @@ export const noticesSlice = createSlice({
     ) => {
       state.notificationCursor = action.payload;
     },
+    notificationsShown: (state, action: PayloadAction<string[]>) => {
+      state.shownNotificationIds = [
+        ...state.shownNotificationIds,
+        ...action.payload,
+      ].slice(-MAX_SHOWN_ID_COUNT);
+    },
     notificationPrimerSeen: state => {
       state.hasSeenNotificationPrimer = true;
     },
@@ -41,6 +52,7 @@ export const noticesSlice = createSlice({
 
 export const {
   notificationCursorAdvanced,
+  notificationsShown,
   notificationPrimerSeen,
   setupListHidden,
 } = noticesSlice.actions;

@@ -38,7 +38,7 @@ export function NotificationPrompt(): JSX.Element | null {
             ? 'announcements.permission.openSettings'
             : 'announcements.permission.turnOn',
         )}
-        onPress={isBlocked ? openSettings : () => void permissionRequest.run()}
+        onPress={isBlocked ? openSettings : () => permissionRequest.run()}
       />
       <PermissionPrimer
         isVisible={isFocused && !isBlocked && !hasSeenPrimer}

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { useServices } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import type { PendingOrder, Plan } from '../../services/billing/billing';
+import type { PendingOrder, Plan } from '../../types/subscription';
 
 export interface CheckoutSheetProps {
   plan: Plan;
@@ -55,7 +55,7 @@ export function CheckoutSheet({
         <Button
           label={t('subscription.checkout.confirm')}
           isLoading={purchase.isPending}
-          onPress={() => void purchase.run()}
+          onPress={() => purchase.run()}
         />
       }
     >

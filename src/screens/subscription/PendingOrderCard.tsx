@@ -10,7 +10,7 @@ import { ConfirmDialog } from '../../components/sheets/ConfirmDialog';
 import { Typography } from '../../components/text/Typography';
 import { useServices } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
-import type { PendingOrder } from '../../services/billing/billing';
+import type { PendingOrder } from '../../types/subscription';
 import { formatShortDate } from '../../utils/dates';
 import { getPlanName } from '../../utils/subscription';
 
@@ -73,7 +73,7 @@ export function PendingOrderCard({
         isDestructive
         isLoading={cancellation.isPending}
         error={cancellation.errorMessage}
-        onConfirm={() => void cancellation.run()}
+        onConfirm={() => cancellation.run()}
         onCancel={() => setIsConfirming(false)}
       />
     </Card>

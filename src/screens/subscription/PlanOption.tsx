@@ -10,7 +10,7 @@ import { Chip } from '../../components/indicators/Chip';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
-import type { Plan } from '../../services/billing/billing';
+import type { Plan } from '../../types/subscription';
 import { useTheme } from '../../themes/theme';
 import { radii, spacing } from '../../themes/tokens';
 

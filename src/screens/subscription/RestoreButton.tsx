@@ -48,7 +48,7 @@ export function RestoreButton({ onRestored }: RestoreButtonProps): JSX.Element {
         size="compact"
         label={t('subscription.restore.action')}
         isLoading={restoration.isPending}
-        onPress={() => void restoration.run()}
+        onPress={() => restoration.run()}
       />
     </>
   );

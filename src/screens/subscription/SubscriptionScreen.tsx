@@ -11,7 +11,7 @@ import { useMemberRuntime } from '../../hooks/contexts';
 import { useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { selectCompany } from '../../redux/selectors/identity';
-import type { Plan, PlanId } from '../../services/billing/billing';
+import type { Plan, PlanId } from '../../types/subscription';
 import { spacing } from '../../themes/tokens';
 import type { Company } from '../../types/rows';
 import { choosePlan, hasEnoughSeats } from '../../utils/subscription';
@@ -66,7 +66,7 @@ export function SubscriptionScreen(): JSX.Element {
       title={t('subscription.title')}
       isScrollable
       isRefreshing={refresh.isPending}
-      onRefresh={() => void refresh.run()}
+      onRefresh={() => refresh.run()}
       footer={footer}
     >
       <Stack gap="md">
@@ -79,7 +79,7 @@ export function SubscriptionScreen(): JSX.Element {
             tone="warning"
             message={errorMessage}
             actionLabel={t('common.retry')}
-            onPress={() => void refresh.run()}
+            onPress={() => refresh.run()}
           />
         )}
         {!plans && !errorMessage && <SkeletonList rowCount={4} />}

@@ -7,7 +7,7 @@ import { billingQueries } from '../../redux/billing-queries';
 import { selectCompany } from '../../redux/selectors/identity';
 import { selectRows } from '../../redux/selectors/tables';
 import type { QueryError } from '../../redux/server-queries';
-import type { PendingOrder, Plan } from '../../services/billing/billing';
+import type { PendingOrder, Plan } from '../../types/subscription';
 
 export interface BillingOverviewQuery {
   /** Undefined until the server has answered. */

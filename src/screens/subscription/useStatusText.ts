@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStoreSelector } from '../../hooks/store';
 import { useSubscriptionStatus } from '../../hooks/useSubscriptionStatus';
 import { selectCompany } from '../../redux/selectors/identity';
-import type { SubscriptionStatus } from '../../services/billing/billing';
+import type { SubscriptionStatus } from '../../types/subscription';
 import type { Tone } from '../../themes/theme';
 import { toMoment } from '../../utils/dates';
 import { getPlanName } from '../../utils/subscription';

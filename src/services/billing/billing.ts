@@ -1,10 +1,4 @@
-import type { Schemas } from '../../types/rows';
-
-export type Plan = Schemas['Plan'];
-export type PlanId = Plan['id'];
-export type PendingOrder = Schemas['PendingOrder'];
-export type Subscription = Schemas['Subscription'];
-export type SubscriptionStatus = Subscription['subscriptionStatus'];
+import type { Plan, PlanId, Subscription } from '../../types/subscription';
 
 /** For the Owner. Every method needs the server, and rejects with a `CodedError`. */
 export interface BillingService {

@@ -1,0 +1,56 @@
+import type { TFunction } from 'i18next';
+import { createNewOwner, setSubscriptionStatus } from '../support/billing';
+import type { Phone } from '../support/phone';
+import { capture, test } from '../support/screenshots';
+
+async function openSubscription(phone: Phone, t: TFunction) {
+  await phone.getByRole('tab', { name: t('navigation.tabs.settings') }).click();
+  await phone
+    .getByRole('button', { name: new RegExp(`^${t('subscription.title')}`) })
+    .click();
+}
+
+test('trial and checkout', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.owner, {
+    device: { isInvoiceBilling: true },
+  });
+  await openSubscription(phone, t);
+  await capture(phone, 'subscription-trial');
+  await phone
+    .getByRole('button', {
+      name: t('subscription.purchase.upgrade', { plan: 'Crew' }),
+    })
+    .click();
+  await capture(phone, 'subscription-checkout');
+  await phone
+    .getByRole('button', { name: t('subscription.checkout.confirm') })
+    .click();
+  await phone.getByText(t('subscription.order.pending')).waitFor();
+  await capture(phone, 'subscription-pending');
+});
+
+test('active plan', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('owner');
+  await openSubscription(phone, t);
+  await capture(phone, 'subscription-active');
+});
+
+test('past due and offline', async ({ company, openPhone, t }) => {
+  await setSubscriptionStatus(company, 'past_due');
+  const phone = await openPhone(company.owner);
+  await capture(phone, 'subscription-past-due-banner');
+  await phone.setAirplaneMode(true);
+  await openSubscription(phone, t);
+  await capture(phone, 'subscription-past-due-offline');
+});
+
+test('expired', async ({ company, openPhone }) => {
+  await company.addTask();
+  await setSubscriptionStatus(company, 'expired');
+  await capture(await openPhone(company.owner), 'subscription-expired');
+  await capture(await openPhone(company.staff), 'subscription-read-only');
+});
+
+test('set-up list', async ({ openPhone }) => {
+  await capture(await openPhone(await createNewOwner()), 'subscription-setup');
+});
