@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { publicApi } from './support/api';
 import { expect, test } from './support/fixtures';
 import type { TestMember } from './support/member';
 
+const APP_FRAME = 'iframe[title="SiteAttest"]';
 const DESKTOP_VIEWPORT = { width: 1280, height: 920 };
 
 test.use({ viewport: DESKTOP_VIEWPORT });
@@ -9,7 +11,7 @@ test.use({ viewport: DESKTOP_VIEWPORT });
 /** Signs in as the buttons for the demo roles do, and returns the app's frame. */
 async function openPreview(page: Page, member: TestMember) {
   await page.goto('/');
-  const app = page.frameLocator('iframe[title="SiteAttest"]');
+  const app = page.frameLocator(APP_FRAME);
   await expect(page.getByRole('switch').first()).toBeAttached();
   await page.evaluate(
     session => window.frames[0].phone.restart({ session }),
@@ -54,4 +56,24 @@ test('opens the controls with one tap in a phone-sized window', async ({
   await page.getByRole('button', { name: 'Preview controls' }).click();
 
   await expect(airplaneSwitch).toBeVisible();
+});
+
+test('opens the link of a caught mail in the app', async ({
+  page,
+  company,
+}) => {
+  const { email } = company.staff;
+  await publicApi.post('/auth/magic', { email });
+  await page.goto('/');
+  await page.getByRole('button', { name: email }).click();
+
+  await page
+    .frameLocator('iframe[title="Message"]')
+    .getByRole('link')
+    .first()
+    .click();
+
+  await expect(
+    page.frameLocator(APP_FRAME).getByText(/You.re signed in/),
+  ).toBeVisible();
 });

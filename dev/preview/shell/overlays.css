@@ -49,7 +49,7 @@
   gap: 14px;
   padding: 20px 20px 40px;
   border-radius: 20px 20px 0 0;
-  background: #1d1e22;
+  background: var(--background);
 }
 
 .mail {
@@ -61,7 +61,7 @@
   padding: 0;
   border: 0;
   border-radius: 16px;
-  background: #1d1e22;
+  background: var(--background);
 }
 
 .mail::backdrop {

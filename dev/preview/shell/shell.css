@@ -4,12 +4,13 @@
 
 :root {
   --accent: #62c268;
+  --background: #1d1e22;
   --surface: #2c2e33;
   --surface-hover: #3a3d43;
   --text-secondary: #b4b7bd;
   color: #fff;
   color-scheme: dark;
-  background: #1d1e22;
+  background: var(--background);
   font: 14px/1.4 NotoSans-Regular;
 }
 
@@ -63,21 +64,27 @@ pre {
   flex: none;
   width: 390px;
   height: min(844px, max(100dvh - 40px, 640px));
-  overflow: hidden;
+  overflow: clip;
+  overflow-clip-margin: 20px;
+}
+
+/* The bezel paints over the corners: Chromium misdraws a rounded clip around blended content. */
+.phone::after {
+  content: '';
+  position: absolute;
+  inset: 0;
   border-radius: 48px;
-  background: #000;
   box-shadow:
     0 0 0 8px #0b0b0c,
     0 0 0 10px #54575e,
-    0 30px 80px #000a;
+    0 0 0 24px var(--background);
+  pointer-events: none;
 }
 
 .phone > iframe {
   width: 100%;
   height: 100%;
   border: 0;
-  /* With a scheme other than its page's, an iframe gets an opaque white backdrop. */
-  color-scheme: light;
 }
 
 .panel-toggle,
@@ -93,8 +100,11 @@ pre {
   .phone {
     width: 100vw;
     height: 100dvh;
-    border-radius: 0;
-    box-shadow: none;
+    overflow: hidden;
+  }
+
+  .phone::after {
+    display: none;
   }
 
   /* Placed in the status bar, where it covers none of the app's controls. */
@@ -116,7 +126,7 @@ pre {
     width: auto;
     height: auto;
     padding: 16px;
-    background: #1d1e22;
+    background: var(--background);
   }
 
   .pill.panel-close {
