@@ -71,24 +71,21 @@ export function ProofForm({
         icon={Building2}
         options={siteOptions}
       />
-      <Row gap="md" align="flex-start">
-        <Stack style={styles.field}>
-          <FormDateTimeField
-            control={control}
-            name="startDate"
-            mode="date"
-            label={t('reports.proof.startDate')}
-          />
-        </Stack>
-        <Stack style={styles.field}>
-          <FormDateTimeField
-            control={control}
-            name="endDate"
-            mode="date"
-            label={t('reports.proof.endDate')}
-          />
-        </Stack>
-      </Row>
+
+      <FormDateTimeField
+        control={control}
+        name="startDate"
+        mode="date"
+        label={t('reports.proof.startDate')}
+      />
+
+      <FormDateTimeField
+        control={control}
+        name="endDate"
+        mode="date"
+        label={t('reports.proof.endDate')}
+      />
+
       {isReadOnly ? (
         <Notice tone="neutral" message={t('reports.proof.readOnly')} />
       ) : (
@@ -133,6 +130,5 @@ export function ProofForm({
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
   button: { flexGrow: 1 },
 });
