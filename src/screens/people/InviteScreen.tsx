@@ -13,7 +13,9 @@ import { AccountActionNotice } from '../../containers/AccountActionNotice';
 import { DiscardGuard } from '../../containers/DiscardGuard';
 import { StackScreen } from '../../containers/StackScreen';
 import { useMemberRuntime } from '../../hooks/contexts';
+import { useStoreSelector } from '../../hooks/store';
 import { useAccountAction } from '../../hooks/useAccountAction';
+import { selectSiteOptions } from '../../redux/selectors/sites';
 import type { Schemas } from '../../types/rows';
 import { extractEmails } from '../../utils/emails';
 import { EMAIL_INPUT_PROPS } from '../auth/account-fields';
@@ -21,7 +23,7 @@ import { buildInviteSchema } from './invite-schema';
 import { InviteResult } from './InviteResult';
 import { SeatCard } from './SeatCard';
 import { SeatLimitNotice } from './SeatLimitNotice';
-import { useRoleOptions, useSiteOptions } from './useMemberOptions';
+import { useRoleOptions } from './useMemberOptions';
 import { usePeople } from './usePeople';
 
 export function InviteScreen(): JSX.Element {
@@ -29,7 +31,7 @@ export function InviteScreen(): JSX.Element {
   const { engine } = useMemberRuntime();
   const people = usePeople();
   const roleOptions = useRoleOptions();
-  const siteOptions = useSiteOptions();
+  const siteOptions = useStoreSelector(selectSiteOptions);
   const [result, setResult] = useState<Schemas['CreatedInvites']>();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(buildInviteSchema(t)),

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/lists/ListRow';
 import { MultiOptionSheet } from '../../components/sheets/MultiOptionSheet';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { useStoreSelector } from '../../hooks/store';
+import { selectSiteOptions } from '../../redux/selectors/sites';
 import type { Member, Schemas } from '../../types/rows';
-import { useRoleOptions, useSiteOptions } from './useMemberOptions';
+import { useRoleOptions } from './useMemberOptions';
 import { useSiteSummary } from './useSiteSummary';
 
 export interface MemberAccessRowProps {
@@ -55,7 +57,7 @@ export function SitesRow({
   onChange,
 }: MemberAccessRowProps): JSX.Element {
   const { t } = useTranslation();
-  const options = useSiteOptions();
+  const options = useStoreSelector(selectSiteOptions);
   const summary = useSiteSummary(member);
   const [selection, setSelection] = useState<SiteSelection | null>(null);
   const { initialIds = [], selectedIds = [] } = selection ?? {};

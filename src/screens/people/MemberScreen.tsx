@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Timer from 'lucide-react-native/icons/timer';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type JSX } from 'react';
@@ -19,6 +21,7 @@ import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useRow } from '../../hooks/useRow';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { selectCurrentMember } from '../../redux/selectors/identity';
+import { selectIsCheckedIn } from '../../redux/selectors/people';
 import type { RouteProps } from '../../types/routes/routes';
 import type { Member, Schemas } from '../../types/rows';
 import { canManageMember, canManageRole } from '../../utils/member-permissions';
@@ -28,29 +31,32 @@ import { ProfileHeader } from './ProfileHeader';
 import { SeatLimitNotice } from './SeatLimitNotice';
 import { usePeople } from './usePeople';
 
+type MemberChange = Schemas['MemberChanges'] | 'reactivate';
+
 interface MemberDetailsProps {
   member: Member;
 }
 
 function MemberDetails({ member }: MemberDetailsProps): JSX.Element {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showToast } = useToast();
   const currentMember = useStoreSelector(selectCurrentMember);
   const isReadOnly = useIsReadOnly();
+  const isCheckedIn = useStoreSelector(state =>
+    selectIsCheckedIn(state, member.id),
+  );
   const path = { member_id: member.id };
   const email = usePeople().data?.emailsByMemberId[member.id];
   const work = useServerQuery('/members/{member_id}/work', { path }).data;
   const [handoverMode, setHandoverMode] = useState<HandoverMode | null>(null);
 
-  const save = useAccountAction(
-    (api, change: Schemas['MemberChanges'] | 'reactivate') =>
-      change === 'reactivate'
-        ? api.request('post', '/members/{member_id}/reactivate', { path })
-        : api.request('patch', '/members/{member_id}', { path, body: change }),
+  const save = useAccountAction((api, change: MemberChange) =>
+    change === 'reactivate'
+      ? api.request('post', '/members/{member_id}/reactivate', { path })
+      : api.request('patch', '/members/{member_id}', { path, body: change }),
   );
-  async function saveChange(
-    change: Parameters<typeof save.run>[0],
-  ): Promise<void> {
+  async function saveChange(change: MemberChange): Promise<void> {
     if (await save.run(change)) {
       showToast({ message: t('settings.saved') });
     }
@@ -65,6 +71,7 @@ function MemberDetails({ member }: MemberDetailsProps): JSX.Element {
     <Stack gap="lg">
       <ProfileHeader
         name={member.name}
+        isRingActive={isCheckedIn}
         detail={email ?? t(`people.roles.${member.role}`)}
       >
         {!member.active && (
@@ -87,6 +94,13 @@ function MemberDetails({ member }: MemberDetailsProps): JSX.Element {
           member={member}
           isEditable={isEnabled && isRoleManaged}
           onChange={saveChange}
+        />
+        <ListRow
+          icon={Timer}
+          title={t('people.member.hours')}
+          onPress={() =>
+            navigation.navigate('MemberHours', { memberId: member.id })
+          }
         />
         {!isReadOnly && (
           <ListRow

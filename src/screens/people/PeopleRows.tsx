@@ -10,6 +10,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { useStoreSelector } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { selectMemberId } from '../../redux/selectors/identity';
+import { selectIsCheckedIn } from '../../redux/selectors/people';
 import { useTheme } from '../../themes/theme';
 import { radii } from '../../themes/tokens';
 import type { Member } from '../../types/rows';
@@ -25,10 +26,13 @@ export function MemberListRow({ member }: MemberListRowProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSelf = useStoreSelector(selectMemberId) === member.id;
+  const isCheckedIn = useStoreSelector(state =>
+    selectIsCheckedIn(state, member.id),
+  );
   const siteSummary = useSiteSummary(member);
   return (
     <ListRow
-      leading={<Avatar name={member.name} />}
+      leading={<Avatar name={member.name} isRingActive={isCheckedIn} />}
       title={member.name}
       subtitle={member.active ? siteSummary : t(`people.roles.${member.role}`)}
       trailing={isSelf && <Chip label={t('people.you')} />}

@@ -14,7 +14,7 @@ import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreSelector } from '../../hooks/store';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
-import { selectMembersByName } from '../../redux/selectors/people';
+import { selectMembers } from '../../redux/selectors/members';
 import type { RouteProps } from '../../types/routes/routes';
 import { PendingInviteSheet } from './PendingInviteSheet';
 import { buildPeopleItems, type Invite, type PeopleItem } from './people-list';
@@ -26,7 +26,7 @@ export function PeopleScreen({
   navigation,
 }: RouteProps<'People'>): JSX.Element {
   const { t } = useTranslation();
-  const members = useStoreSelector(selectMembersByName);
+  const members = useStoreSelector(selectMembers);
   const people = usePeople();
   const isReadOnly = useIsReadOnly();
   const { isRefreshing, onRefresh } = useSyncRefresh();

@@ -2,10 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/inputs/option';
 import { useStoreSelector } from '../../hooks/store';
 import { selectCurrentMember } from '../../redux/selectors/identity';
-import {
-  selectGrantableSites,
-  selectMembersByName,
-} from '../../redux/selectors/people';
+import { selectMembers } from '../../redux/selectors/members';
 import type { Member } from '../../types/rows';
 import {
   listGrantableRoles,
@@ -23,18 +20,10 @@ export function useRoleOptions(): Option<GrantableRole>[] {
   }));
 }
 
-export function useSiteOptions(): Option[] {
-  return useStoreSelector(selectGrantableSites).map(site => ({
-    value: site.id,
-    label: site.name,
-    description: site.addressText,
-  }));
-}
-
 export function useSuccessorOptions(member: Member): Option[] {
   const { t } = useTranslation();
   const currentMember = useStoreSelector(selectCurrentMember);
-  const members = useStoreSelector(selectMembersByName);
+  const members = useStoreSelector(selectMembers);
   return listSuccessors(currentMember, member, members).map(successor => ({
     value: successor.id,
     label: successor.name,

@@ -26,6 +26,8 @@ import {
 import { selectActiveMemberCount } from '../../redux/selectors/people';
 import { hasRole } from '../../utils/roles';
 import { ProfileHeader } from '../people/ProfileHeader';
+import { SubscriptionCard } from '../subscription/SubscriptionCard';
+import { useStatusText } from '../subscription/useStatusText';
 import { PreferenceRows } from './PreferenceRows';
 import { SignOutRow } from './SignOutRow';
 
@@ -39,6 +41,7 @@ export function SettingsScreen(): JSX.Element {
   const account = useServerQuery('/account', {}).data;
   const { isCheckedIn } = useCheckInSummary();
   const syncSummary = useSyncSummary();
+  const subscriptionStatus = useStatusText();
 
   return (
     <Screen isScrollable hasTabBar>
@@ -59,6 +62,7 @@ export function SettingsScreen(): JSX.Element {
             onPress={() => navigation.navigate('VerifyEmail')}
           />
         )}
+        <SubscriptionCard />
         <View>
           {hasRole(member, 'manager') && (
             <ListRow
@@ -71,7 +75,8 @@ export function SettingsScreen(): JSX.Element {
           {hasRole(member, 'owner') && (
             <ListRow
               icon={CreditCard}
-              title={t('settings.subscription')}
+              title={t('subscription.title')}
+              value={subscriptionStatus.label}
               onPress={() => navigation.navigate('Subscription')}
             />
           )}
