@@ -168,3 +168,33 @@ test('S14: the first decision stands and the second reviewer is told who made it
   ).toBeVisible();
   expect(await listTaskStatuses(company)).toEqual({ Lobby: 'rejected' });
 });
+
+test('offline, the reviewer swipes through the prefetched photos', async ({
+  company,
+  openPhone,
+}) => {
+  await addSubmissions(company, 'Lobby');
+  const phone = await openPhone(company.supervisor);
+  await phone.waitForFunction(
+    () =>
+      performance
+        .getEntriesByType('resource')
+        .filter(entry => entry.name.includes('size=full')).length === 2,
+  );
+  await phone.setAirplaneMode(true);
+  await openViewer(phone, 'Lobby');
+  await expect(
+    phone.getByRole('img', { name: 'Photo 1 of 2', exact: true }),
+  ).toBeVisible();
+
+  await phone.mouse.move(340, 300);
+  await phone.mouse.down();
+  await phone.mouse.move(40, 300, { steps: 10 });
+  await phone.mouse.up();
+
+  const secondPhoto = phone.getByRole('img', {
+    name: 'Photo 2 of 2',
+    exact: true,
+  });
+  await expect(secondPhoto).toHaveAttribute('aria-busy', 'false');
+});

@@ -28,7 +28,7 @@ test('review queue and viewer', async ({ openDemoPhone, t }) => {
   await openQueue(phone, t);
   await capture(phone, 'review-queue');
 
-  await getRows(phone, t).nth(1).click();
+  await getRows(phone, t).nth(2).click();
   await capture(phone, 'review-viewer');
 
   await getButton(phone, t('review.reject')).click();

@@ -1,11 +1,9 @@
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
 import { FilterButton } from '../../components/buttons/FilterButton';
 import { ChoiceChips } from '../../components/inputs/ChoiceChips';
-import { Row } from '../../components/layout/Row';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { DateTimeField } from '../../containers/DateTimeField';
 import { useStoreSelector } from '../../hooks/store';
@@ -82,24 +80,18 @@ export function DateFilter({ value, onChange }: DateFilterProps): JSX.Element {
               })),
             ]}
           />
-          <Row gap="sm" align="flex-start">
-            {(['startDate', 'endDate'] as const).map(bound => (
-              <View key={bound} style={styles.field}>
-                <DateTimeField
-                  mode="date"
-                  label={t(`review.filter.${bound}`)}
-                  value={draft[bound]}
-                  onChange={date => setDraft(moveBound(draft, bound, date))}
-                />
-              </View>
-            ))}
-          </Row>
+
+          {(['startDate', 'endDate'] as const).map(bound => (
+            <DateTimeField
+              key={bound}
+              mode="date"
+              label={t(`review.filter.${bound}`)}
+              value={draft[bound]}
+              onChange={date => setDraft(moveBound(draft, bound, date))}
+            />
+          ))}
         </BottomSheet>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flex: 1 },
-});

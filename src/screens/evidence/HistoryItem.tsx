@@ -29,7 +29,6 @@ export function HistoryItem({
   const date = getLocalDate(entry.capturedAt, timeZone);
   const previousDate =
     previousEntry && getLocalDate(previousEntry.capturedAt, previousTimeZone);
-  const details = [siteName, formatTime(entry.capturedAt, timeZone)];
   const statusFact = {
     label: t(`review.status.${submission.status}`),
     tone: SUBMISSION_TONES[submission.status],
@@ -42,7 +41,8 @@ export function HistoryItem({
       )}
       <SubmissionCard
         submission={submission}
-        details={isMemberHidden ? details : [memberName, ...details]}
+        details={isMemberHidden ? [siteName] : [memberName, siteName]}
+        time={formatTime(entry.capturedAt, timeZone)}
         facts={[statusFact, ...listFlagFacts(t, submission)]}
         onPress={() =>
           navigation.navigate('EvidenceDetail', { taskId: entry.taskId })

@@ -28,9 +28,8 @@ async function openHistory(...outcomes: Outcome[]) {
 test('shows an entry with its own site name and zone when the site is not cached', async () => {
   await openHistory(buildPageReply([entry]));
 
-  expect(
-    await screen.findByText('Ana Ruiz · Old Mill · 05:00'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Ana Ruiz · Old Mill')).toBeOnTheScreen();
+  expect(screen.getByText('· 05:00')).toBeOnTheScreen();
   expect(screen.getByText('Sat, 2 Mar 2024')).toBeOnTheScreen();
 });
 

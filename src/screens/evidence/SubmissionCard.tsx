@@ -13,8 +13,9 @@ import { FactChips } from './FactChips';
 
 export interface SubmissionCardProps {
   submission: Submission;
-  /** Shown on one line, separated by dots. */
+  /** Shortened when needed, so that `time` fits on the same line. */
   details: string[];
+  time: string;
   facts: ChipProps[];
   onPress: () => void;
   trailing?: ReactNode;
@@ -23,6 +24,7 @@ export interface SubmissionCardProps {
 export function SubmissionCard({
   submission: { taskTitle, photos },
   details,
+  time,
   facts,
   ...cardProps
 }: SubmissionCardProps): JSX.Element {
@@ -43,9 +45,20 @@ export function SubmissionCard({
             <Typography variant="bodyStrong" numberOfLines={2}>
               {taskTitle}
             </Typography>
-            <Typography variant="caption" color="textSecondary">
-              {details.join(' · ')}
-            </Typography>
+            <Row gap="xs">
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.details}
+              >
+                {details.join(' · ')}
+              </Typography>
+              <Typography
+                variant="caption"
+                color="textSecondary"
+              >{`· ${time}`}</Typography>
+            </Row>
           </View>
           <FactChips facts={facts} />
         </Stack>
@@ -58,4 +71,5 @@ const styles = StyleSheet.create({
   content: { paddingVertical: 10, paddingLeft: 10, paddingRight: spacing.sm },
   thumbnail: { width: 76, height: 76 },
   texts: { flex: 1 },
+  details: { flexShrink: 1 },
 });

@@ -7,14 +7,22 @@ import { useEntryDetails } from './useEntryDetails';
 
 export interface TaskHeadingProps {
   entry: EvidenceEntry;
+  maxTitleLineCount?: number;
 }
 
-export function TaskHeading({ entry }: TaskHeadingProps): JSX.Element {
+export function TaskHeading({
+  entry,
+  maxTitleLineCount,
+}: TaskHeadingProps): JSX.Element {
   const { t } = useTranslation();
   const { siteName, formatRecentTime } = useEntryDetails(entry);
   return (
     <View>
-      <Typography role="heading" variant="title">
+      <Typography
+        role="heading"
+        variant="title"
+        numberOfLines={maxTitleLineCount}
+      >
         {entry.taskTitle}
       </Typography>
       <Typography variant="caption" color="textSecondary">

@@ -26,13 +26,13 @@ export function PendingCard({
   const navigation = useNavigation();
   const { memberName, siteName, formatRecentTime } =
     useEntryDetails(submission);
-  const time = formatRecentTime(submission.capturedAt);
   const isFlagged = submission.flags.length > 0;
 
   return (
     <SubmissionCard
       submission={submission}
-      details={isFlagged ? [memberName, siteName, time] : [memberName, time]}
+      details={isFlagged ? [memberName, siteName] : [memberName]}
+      time={formatRecentTime(submission.capturedAt)}
       facts={
         isFlagged
           ? listFlagFacts(t, submission)

@@ -30,6 +30,7 @@ export function SubmissionReviewScreen({
 
   function showNextSubmission(): void {
     decision.clearError();
+    decision.startCooldown();
     setSubmissionId(nextSubmission?.id ?? null);
   }
 

@@ -33,10 +33,10 @@ export function SubmissionSummary({
   const [lastRejection] = earlierRejections;
 
   return (
-    <Stack gap="sm">
+    <Stack gap="md">
       <Row gap="sm">
         <View style={styles.heading}>
-          <TaskHeading entry={submission} />
+          <TaskHeading entry={submission} maxTitleLineCount={2} />
         </View>
         <IconButton
           variant="surface"

@@ -2,17 +2,15 @@ import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EdgeFade } from '../../components/layout/EdgeFade';
 import { ZoomablePager } from '../../components/photos/ZoomablePager';
 import { StoredPhoto } from '../../containers/StoredPhoto';
 import { darkTheme, ThemeContext } from '../../themes/theme';
-import { sizes, spacing } from '../../themes/tokens';
+import { spacing } from '../../themes/tokens';
 import type { Submission } from '../../types/rows';
 import { SubmissionSummary } from './SubmissionSummary';
 
 export interface SubmissionViewerProps {
   submission: Submission;
-  /** Overlays the top of the photo. */
   header: ReactNode;
   footer: ReactNode;
 }
@@ -28,8 +26,14 @@ export function SubmissionViewer({
 
   return (
     <ThemeContext value={darkTheme}>
-      <View style={[styles.screen, { paddingBottom: safeArea.bottom }]}>
+      <View
+        style={[
+          styles.screen,
+          { paddingTop: safeArea.top, paddingBottom: safeArea.bottom },
+        ]}
+      >
         <StatusBar barStyle="light-content" />
+        {header}
         <ZoomablePager
           pageCount={photos.length}
           renderPage={index => (
@@ -42,12 +46,10 @@ export function SubmissionViewer({
                 position: index + 1,
                 total: photos.length,
               })}
-              style={[styles.photo, { marginTop: safeArea.top }]}
+              style={styles.photo}
             />
           )}
         />
-        <EdgeFade edge="top" height={safeArea.top + 2 * sizes.control} />
-        <View style={[styles.header, { top: safeArea.top }]}>{header}</View>
         <ScrollView style={styles.summary} alwaysBounceVertical={false}>
           <SubmissionSummary submission={submission} />
         </ScrollView>
@@ -60,12 +62,16 @@ export function SubmissionViewer({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: darkTheme.colors.background },
   photo: { flex: 1, borderRadius: 0 },
-  header: { position: 'absolute', left: 0, right: 0 },
   summary: {
     flexGrow: 0,
     maxHeight: '40%',
     marginTop: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -5,13 +5,15 @@ import { enqueueOperation } from '../../redux/thunks/queue';
 import type { Schemas, Submission } from '../../types/rows';
 
 /** Longer than a double tap, whose second tap would land on the next submission's button. */
-export const DECISION_COOLDOWN_MS = 600;
+const DECISION_COOLDOWN_MS = 600;
 
 export interface DecisionAction extends Action<
   [Submission, Schemas['Decision']]
 > {
   /** While true, `run` does nothing. */
   isLocked: boolean;
+  /** Call it when another submission appears under the finger without a decision. */
+  startCooldown: () => void;
 }
 
 export function useDecision(): DecisionAction {
@@ -45,6 +47,7 @@ export function useDecision(): DecisionAction {
   return {
     ...action,
     isLocked,
+    startCooldown: () => setIsCoolingDown(true),
     run: async (submission, payload) =>
       !isLocked && action.run(submission, payload),
   };
