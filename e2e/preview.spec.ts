@@ -77,3 +77,14 @@ test('opens the link of a caught mail in the app', async ({
     page.frameLocator(APP_FRAME).getByText(/You.re signed in/),
   ).toBeVisible();
 });
+
+test('sets the subscription status of the signed-in company', async ({
+  page,
+  company,
+}) => {
+  const app = await openPreview(page, company.staff);
+
+  await page.getByRole('button', { name: 'Expired' }).click();
+
+  await expect(app.getByText(/read-only/i).first()).toBeVisible();
+});

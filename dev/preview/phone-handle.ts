@@ -1,10 +1,9 @@
+import type { SubscriptionStatus } from '../../src/types/subscription';
 import type { DeviceControls } from '../stand-ins/device-controls';
 import type { Observable } from '../stand-ins/observable';
 import type { NotificationTray } from '../stand-ins/recording-notifications';
 import type { ShareHistory } from '../stand-ins/recording-share';
 import type { LaunchOptions } from './launch-options';
-
-export type SubscriptionStatus = 'trial' | 'active' | 'past_due' | 'expired';
 
 /** What the phone page exposes to the preview's controls and to Playwright. */
 export interface PhoneHandle {
@@ -17,7 +16,7 @@ export interface PhoneHandle {
   openLink(link: string): void;
   restart(options: LaunchOptions): void;
   /** Acts on the company of the signed-in member. */
-  setSubscriptionStatus(status: SubscriptionStatus): Promise<void>;
+  setSubscriptionStatus(status: SubscriptionStatus): Promise<unknown>;
 }
 
 declare global {

@@ -1,5 +1,6 @@
 import type { JSX } from 'react';
 import type { DeviceControls, Position } from '../../stand-ins/device-controls';
+import { Switch } from './Switch';
 import { useObservable } from './use-observable';
 
 const POSITION_LABELS: [Position, string][] = [
@@ -23,28 +24,16 @@ export function ConditionControls({
   return (
     <>
       <section>
-        <label className="switch">
-          Airplane mode
-          <input
-            type="checkbox"
-            role="switch"
-            checked={state.isAirplaneMode}
-            onChange={event =>
-              controls.update({ isAirplaneMode: event.target.checked })
-            }
-          />
-        </label>
-        <label className="switch">
-          Camera denied
-          <input
-            type="checkbox"
-            role="switch"
-            checked={state.isCameraDenied}
-            onChange={event =>
-              controls.update({ isCameraDenied: event.target.checked })
-            }
-          />
-        </label>
+        <Switch
+          label="Airplane mode"
+          isOn={state.isAirplaneMode}
+          onChange={isAirplaneMode => controls.update({ isAirplaneMode })}
+        />
+        <Switch
+          label="Camera denied"
+          isOn={state.isCameraDenied}
+          onChange={isCameraDenied => controls.update({ isCameraDenied })}
+        />
       </section>
       <section>
         <h2>Position, from Harbor Point Offices</h2>

@@ -1,6 +1,9 @@
 import type { JSX } from 'react';
-import type { PhoneHandle, SubscriptionStatus } from '../phone-handle';
+import type { SubscriptionStatus } from '../../../src/types/subscription';
+import type { PhoneHandle } from '../phone-handle';
+import { Switch } from './Switch';
 import { useAction } from './use-action';
+import { useObservable } from './use-observable';
 
 const STATUS_LABELS: [SubscriptionStatus, string][] = [
   ['trial', 'Trial'],
@@ -17,6 +20,7 @@ export function SubscriptionControls({
   phone,
 }: SubscriptionControlsProps): JSX.Element {
   const { errorMessage, runAction } = useAction();
+  const state = useObservable(phone.controls);
 
   return (
     <section>
@@ -32,6 +36,13 @@ export function SubscriptionControls({
           </button>
         ))}
       </div>
+      <Switch
+        label="Purchases wait for an invoice"
+        isOn={state.isInvoiceBilling}
+        onChange={isInvoiceBilling =>
+          phone.restart({ device: { isInvoiceBilling } })
+        }
+      />
       {errorMessage && (
         <p role="alert">Sign in and go online first. ({errorMessage})</p>
       )}

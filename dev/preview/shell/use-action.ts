@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 export interface ActionRunner {
   errorMessage: string | null;
-  runAction(action: () => Promise<void>): void;
+  runAction(action: () => Promise<unknown>): void;
 }
 
 /** Runs a control's request and keeps its failure for display. */
