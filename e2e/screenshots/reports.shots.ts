@@ -18,9 +18,7 @@ function openPreviousMonth(phone: Phone) {
 
 /** Leaves the next matching request unanswered until the test settles its route. */
 function holdRequest(phone: Phone, urlPattern: string): Promise<Route> {
-  return new Promise(
-    resolve => void phone.route(urlPattern, resolve, { times: 1 }),
-  );
+  return new Promise(resolve => phone.route(urlPattern, resolve, { times: 1 }));
 }
 
 async function scrollDown(phone: Phone, distancePx: number) {

@@ -60,7 +60,7 @@ export function ClientProofScreen({
     return (
       <ProofLinkCard
         link={link}
-        onShare={message ? () => void shareAgain.run(message) : undefined}
+        onShare={message ? () => shareAgain.run(message) : undefined}
         onRevoke={() => setLinkToRevoke(link)}
       />
     );

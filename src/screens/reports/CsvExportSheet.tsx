@@ -39,13 +39,13 @@ export function CsvExportSheet({
           icon={Table}
           title={t('reports.export.summary')}
           subtitle={t('reports.export.summaryDescription')}
-          onPress={() => void exportCsv.run('summary_csv')}
+          onPress={() => exportCsv.run('summary_csv')}
         />
         <ListRow
           icon={Clock}
           title={t('reports.export.timesheet')}
           subtitle={t('reports.export.timesheetDescription')}
-          onPress={() => void exportCsv.run('timesheet_csv')}
+          onPress={() => exportCsv.run('timesheet_csv')}
         />
         {exportCsv.isPending && <ExportProgress fraction={fraction} />}
         {exportCsv.errorMessage && (

@@ -29,8 +29,10 @@ export function PdfPreviewScreen({
   const shareFile = useAction((sharedFile: SharedFile) =>
     share.shareFile(sharedFile),
   );
-  const startDownload = useEffectEvent(() => void download.run());
-  useEffect(() => startDownload(), []);
+  const startDownload = useEffectEvent(() => download.run());
+  useEffect(() => {
+    void startDownload();
+  }, []);
 
   function handlePreviewError(error: unknown): void {
     crashReports.recordError(error);
@@ -52,7 +54,7 @@ export function PdfPreviewScreen({
           message={
             isOffline ? t('reports.export.offline') : download.errorMessage
           }
-          onRetry={() => void download.run()}
+          onRetry={() => download.run()}
         />
       </StackScreen>
     );
@@ -79,7 +81,7 @@ export function PdfPreviewScreen({
       <Button
         icon={Share2}
         label={t('reports.export.share')}
-        onPress={() => void shareFile.run(file)}
+        onPress={() => shareFile.run(file)}
       />
     </Stack>
   );

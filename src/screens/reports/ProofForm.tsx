@@ -56,7 +56,9 @@ export function ProofForm({
 
   // The range's error is shown on `endDate`, and a change of `startDate` can resolve it.
   const startDate = useWatch({ control, name: 'startDate' });
-  useEffect(() => void trigger('endDate'), [startDate, trigger]);
+  useEffect(() => {
+    void trigger('endDate');
+  }, [startDate, trigger]);
 
   return (
     <Stack gap="lg">
@@ -111,7 +113,7 @@ export function ProofForm({
           icon={FileText}
           label={t('reports.export.pdf')}
           disabled={isOffline}
-          onPress={() => void handleSubmit(openPdf)()}
+          onPress={() => handleSubmit(openPdf)()}
           style={styles.button}
         />
         {!isReadOnly && (
@@ -120,7 +122,7 @@ export function ProofForm({
             label={t('reports.proof.shareLink')}
             disabled={isOffline}
             isLoading={shareLink.isPending}
-            onPress={() => void handleSubmit(values => shareLink.run(values))()}
+            onPress={() => handleSubmit(values => shareLink.run(values))()}
             style={styles.button}
           />
         )}

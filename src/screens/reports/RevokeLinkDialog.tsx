@@ -30,7 +30,7 @@ export function RevokeLinkDialog({
       confirmLabel={t('reports.proof.revoke')}
       isLoading={revoke.isPending}
       error={revoke.errorMessage}
-      onConfirm={() => void revoke.run()}
+      onConfirm={() => revoke.run()}
       onCancel={onClose}
     />
   );

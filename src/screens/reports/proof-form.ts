@@ -12,11 +12,17 @@ export interface ProofDates {
   endDate: string;
 }
 
+export interface ProofValues extends ProofDates {
+  siteId: string;
+}
+
 function countDays({ startDate, endDate }: ProofDates): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
 }
 
-export function buildProofSchema(t: TFunction) {
+export function buildProofSchema(
+  t: TFunction,
+): z.ZodType<ProofValues, ProofValues> {
   return z
     .object({
       siteId: z.string().min(1, t('reports.proof.siteRequired')),
@@ -32,8 +38,6 @@ export function buildProofSchema(t: TFunction) {
       error: t('reports.proof.rangeTooLong', { limit: MAX_DAY_COUNT }),
     });
 }
-
-export type ProofValues = z.infer<ReturnType<typeof buildProofSchema>>;
 
 /** The whole of `month`, which defaults to the current one, but no day after `today`. */
 export function getDefaultDates(
