@@ -81,11 +81,11 @@ test('A5: an offline check-in resolves the no-check-in alert when it arrives', a
     endsAt: getTimeAgo(-3),
   });
   const managerPhone = await openPhone(company.manager);
-  await managerPhone.getByRole('tab', { name: 'Sites' }).click();
-  await managerPhone.getByRole('button', { name: 'No check-in yet' }).click();
-  await expect(managerPhone.getByText('Phone last synced')).toBeVisible({
-    timeout: ALERT_TIMEOUT_MS,
-  });
+  await expect
+    .poll(managerPhone.listNotifications, { timeout: ALERT_TIMEOUT_MS })
+    .toHaveLength(1);
+  await managerPhone.tapNotification('No check-in yet: Ana Ruiz');
+  await expect(managerPhone.getByText('Phone last synced')).toBeVisible();
   await readMail(company.supervisor.email, /No check-in yet: Ana Ruiz/);
 
   await staffPhone.setAirplaneMode(false);
@@ -107,7 +107,7 @@ test('A1: a Manager corrects a missed check-out with a reason, and the original 
   await addCheckIn(company, getTimeAgo(2));
   const phone = await openPhone(company.manager);
   await phone.getByRole('tab', { name: 'Sites' }).click();
-  await phone.getByRole('tab', { name: 'Attendance' }).click();
+  await phone.getByRole('radio', { name: 'Attendance' }).click();
   await phone
     .getByRole('button', { name: '1 check-in needs confirming' })
     .click();
@@ -203,7 +203,7 @@ test('a Manager adds hours for a cleaner who could not check in', async ({
 }) => {
   const phone = await openPhone(company.manager);
   await phone.getByRole('tab', { name: 'Sites' }).click();
-  await phone.getByRole('tab', { name: 'Attendance' }).click();
+  await phone.getByRole('radio', { name: 'Attendance' }).click();
   await phone
     .getByRole('button', { name: /^\d+ [A-Z][a-z]{2}$/ })
     .first()

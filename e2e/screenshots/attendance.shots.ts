@@ -104,8 +104,13 @@ test('sites', async ({ openDemoPhone, t }) => {
 test('attendance', async ({ openDemoPhone, t }) => {
   const phone = await openDemoPhone('owner');
   await openTab(phone, t('navigation.tabs.sites'));
-  await openTab(phone, t('sites.segments.attendance'));
+  await phone
+    .getByRole('radio', { name: t('sites.segments.attendance') })
+    .click();
   await capture(phone, 'attendance-day');
+  await pressButton(phone, t('attendance.day.byPerson'));
+  await capture(phone, 'attendance-people');
+  await pressButton(phone, t('common.close'));
   await pressButton(phone, t('sites.add.attendance'));
   await capture(phone, 'attendance-manual-entry');
   await pressButton(phone, t('common.back'));

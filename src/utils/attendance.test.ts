@@ -4,6 +4,7 @@ import {
   getTimeAgo,
 } from '../../dev/testing/attendance-rows';
 import {
+  getElapsedMs,
   getLatenessMs,
   isUnconfirmed,
   isVerifiedOnSite,
@@ -73,4 +74,15 @@ describe('getLatenessMs', () => {
       getLatenessMs(afterBreak, [shift], [buildArrival(0), afterBreak]),
     ).toBeNull();
   });
+});
+
+test('A8: a phone whose clock is two days ahead measures elapsed time from its own tap', () => {
+  const checkIn = buildCheckIn({
+    inAt: '2027-01-04T03:00:00Z',
+    claimedInAt: '2027-01-06T03:00:00Z',
+  });
+
+  expect(getElapsedMs(checkIn, Date.parse('2027-01-06T04:00:00Z'))).toBe(
+    HOUR_MS,
+  );
 });

@@ -26,7 +26,7 @@ const LOCATION_FLAGS: LocationFlag[] = [
 ];
 
 /** The flags that a reviewer should look at, most serious first. */
-const WARNING_FLAGS: CheckInFlag[] = [
+export const WARNING_FLAGS: CheckInFlag[] = [
   ...LOCATION_FLAGS,
   'missedCheckOut',
   'wrongClock',
@@ -57,7 +57,14 @@ export function sumWorkedMs(checkIns: readonly CheckIn[]): number {
 }
 
 export function getElapsedMs(checkIn: CheckIn, nowMs: number): number {
-  return Math.max(0, nowMs - Date.parse(checkIn.inAt));
+  const claimedMs = Date.parse(checkIn.claimedInAt ?? checkIn.inAt);
+  // The server moves back the time of a fast phone, whose own clock still runs from its claim.
+  const isClaimReached = claimedMs <= nowMs + MINUTE_MS;
+  const startMs = Math.max(
+    Date.parse(checkIn.inAt),
+    isClaimReached ? claimedMs : 0,
+  );
+  return Math.max(0, nowMs - startMs);
 }
 
 /** Open for too long. It follows the clock, so it also works offline. */

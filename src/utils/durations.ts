@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { MINUTE_MS } from './dates';
+import { HOUR_MS, MINUTE_MS } from './dates';
 
 /** "6 h 12 m" */
 export function formatDuration(t: TFunction, durationMs: number): string {
@@ -12,4 +12,11 @@ export function formatDuration(t: TFunction, durationMs: number): string {
   return minutes === 0
     ? t('attendance.duration.hours', { hours })
     : t('attendance.duration.hoursAndMinutes', { hours, minutes });
+}
+
+/** "128.63", as payroll takes it. */
+export function formatDecimalHours(t: TFunction, durationMs: number): string {
+  return t('attendance.duration.decimalHours', {
+    value: Math.round((durationMs / HOUR_MS) * 100) / 100,
+  });
 }

@@ -1,6 +1,7 @@
 import { CheckInDetailScreen } from '../../screens/attendance/CheckInDetailScreen';
 import { HoursEditorScreen } from '../../screens/attendance/HoursEditorScreen';
 import { MemberHoursScreen } from '../../screens/attendance/MemberHoursScreen';
+import { ShiftAlertNotifier } from '../../screens/attendance/ShiftAlertNotifier';
 import { UnconfirmedHoursScreen } from '../../screens/attendance/UnconfirmedHoursScreen';
 import { SiteCheckInScreen } from '../../screens/check-in/SiteCheckInScreen';
 import { SiteDetailScreen } from '../../screens/sites/SiteDetailScreen';
@@ -25,4 +26,5 @@ export const ATTENDANCE_FEATURE: Feature = {
     CheckInDetail: { component: CheckInDetailScreen },
     HoursEditor: { component: HoursEditorScreen, minimumRole: 'manager' },
   },
+  Background: ShiftAlertNotifier,
 };

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import {
   isUnconfirmed,
   sumWorkedMs,
@@ -15,16 +15,10 @@ import {
 import type { RootState } from '../store';
 import { selectCompany, selectCurrentMember, selectMemberId } from './identity';
 import { selectActiveMembers, selectMembers } from './members';
+import { LATEST_RESULTS } from './memoization';
 import { selectSites } from './sites';
 import { createRowIndex, selectRows, selectTable } from './tables';
 import { selectTodayTasks } from './tasks';
-
-// The arguments change with the clock, and the default cache would keep every result.
-const LATEST_RESULTS = {
-  memoize: lruMemoize,
-  memoizeOptions: { maxSize: 4 },
-  argsMemoize: lruMemoize,
-};
 
 const selectNow = (_state: RootState, nowMs: number) => nowMs;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FigureRow, type Figure } from '../../components/cards/FigureRow';
 import { Notice } from '../../components/indicators/Notice';
 import { isUnconfirmed, sumWorkedMs } from '../../utils/attendance';
-import { formatDuration } from '../../utils/durations';
+import { formatDecimalHours } from '../../utils/durations';
 import type { PeriodCheckIns } from './usePeriodCheckIns';
 
 export interface HoursSummaryProps extends PeriodCheckIns {
@@ -38,13 +38,13 @@ export function HoursSummary({
         figures={[
           {
             label: t('attendance.figures.hours'),
-            value: formatDuration(t, sumWorkedMs(checkIns)),
+            value: formatDecimalHours(t, sumWorkedMs(checkIns)),
             tone: 'success',
           },
           countFigure,
           {
             label: t('attendance.figures.unconfirmed'),
-            value: unconfirmedMs > 0 ? formatDuration(t, unconfirmedMs) : 0,
+            value: formatDecimalHours(t, unconfirmedMs),
             tone: unconfirmedMs > 0 ? 'danger' : undefined,
           },
         ]}

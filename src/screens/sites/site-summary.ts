@@ -6,7 +6,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ChipProps } from '../../components/indicators/Chip';
 import { describeFlag, describeOutFlags } from '../../i18n/attendance';
 import type { Site } from '../../types/rows';
-import { listWarningFlags, type CheckIn } from '../../utils/attendance';
+import {
+  listWarningFlags,
+  WARNING_FLAGS,
+  type CheckIn,
+} from '../../utils/attendance';
 import { DAY_MS, formatTime } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
 import type { SiteStatus } from '../../utils/site-status';
@@ -20,19 +24,23 @@ export function describeSiteLocation(t: TFunction, site: Site): string {
 
 function describeWorstFlag(
   t: TFunction,
-  checkIn: CheckIn,
+  checkIns: CheckIn[],
   nowMs: number,
 ): string {
-  const [flag] = listWarningFlags(checkIn, nowMs);
-  if (flag === 'outsideFence') {
-    return t('sites.status.outsideFence');
+  for (const flag of WARNING_FLAGS) {
+    const checkIn = checkIns.find(row =>
+      listWarningFlags(row, nowMs).includes(flag),
+    );
+    if (checkIn) {
+      return flag === 'outsideFence'
+        ? t('sites.status.outsideFence')
+        : describeFlag(t, flag, checkIn);
+    }
   }
-  return flag
-    ? describeFlag(t, flag, checkIn)
-    : (describeOutFlags(t, checkIn)[0] ?? '');
+  return checkIns.flatMap(checkIn => describeOutFlags(t, checkIn))[0] ?? '';
 }
 
-/** Names the worst thing about a site. The tests are in the order of `SiteCondition`. */
+/** Names the worst thing about a site. The conditions are in the order of `SiteCondition`. */
 export function buildStatusChip(
   t: TFunction,
   status: SiteStatus,
@@ -41,7 +49,7 @@ export function buildStatusChip(
   const {
     site,
     absences: [absence],
-    flaggedCheckIns: [flagged],
+    flaggedCheckIns,
     openCheckIns,
     overdueCount,
     nextShift,
@@ -64,11 +72,11 @@ export function buildStatusChip(
       }),
     };
   }
-  if (flagged) {
+  if (flaggedCheckIns.length > 0) {
     return {
       tone: 'warning',
       icon: TriangleAlert,
-      label: describeWorstFlag(t, flagged, nowMs),
+      label: describeWorstFlag(t, flaggedCheckIns, nowMs),
     };
   }
   if (overdueCount > 0) {
