@@ -69,15 +69,17 @@ def build_context(photo_directory: Path, now: datetime) -> SeedContext:
     )
 
 
-def add_idle_session(context: SeedContext) -> None:
-    """The absent cleaner's phone last synced at the end of the previous shift."""
-    context.rows.append(
-        AuthSession(
-            member_id=context.members["tomas"].id,
-            refresh_token_hash=hash_token(token_urlsafe()),
-            synced_at=context.get_time(minutes=250, days_ago=1),
+def add_sessions(context: SeedContext) -> None:
+    """Every phone has just synced, except that of the cleaner who has not checked in."""
+    for key, member in context.members.items():
+        idle_duration = timedelta(hours=21) if key == "tomas" else timedelta(minutes=2)
+        context.rows.append(
+            AuthSession(
+                member_id=member.id,
+                refresh_token_hash=hash_token(token_urlsafe()),
+                synced_at=context.now - idle_duration,
+            )
         )
-    )
 
 
 def build_demo_rows(photo_directory: Path, now: datetime) -> list[Base]:
@@ -85,7 +87,7 @@ def build_demo_rows(photo_directory: Path, now: datetime) -> list[Base]:
     add_tasks(context)
     add_shifts(context)
     add_announcements(context)
-    add_idle_session(context)
+    add_sessions(context)
     return context.rows
 
 
