@@ -13,6 +13,11 @@ import { formatLocalDate } from '../utils/wall-clock';
 
 const PICKER_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
+function formatFieldDate(date: string): string {
+  const isThisYear = date.startsWith(String(new Date().getFullYear()));
+  return formatLocalDate(date, isThisYear ? undefined : 'D MMM YYYY');
+}
+
 export interface DateTimeFieldProps extends Pick<
   SelectFieldProps,
   'label' | 'placeholder' | 'error' | 'hint' | 'disabled'
@@ -42,7 +47,7 @@ export function DateTimeField({
       <SelectField
         {...fieldProps}
         icon={mode === 'date' ? Calendar : Clock}
-        value={mode === 'date' && value ? formatLocalDate(value) : value}
+        value={mode === 'date' && value ? formatFieldDate(value) : value}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (

@@ -3,16 +3,20 @@
 from collections.abc import Mapping
 from datetime import datetime
 
-from sqlalchemy import exists
+from sqlalchemy import exists, true
 
 from siteattest.members.models import Member
 from siteattest.schedules.models import Occurrence, Series, Shift
 from siteattest.submissions.models import Submission
+from siteattest.sync.batch import RowFilter
 from siteattest.sync.conflicts import merge_fields
 from siteattest.sync.tables import Filter
 from siteattest.sync.write import CompanyWrite
 from siteattest.tasks.models import Task
 from siteattest.tasks.service import record_former_assignee
+
+# With these loaded, `merge_schedule_fields` finds a former member without a query.
+ALL_MEMBERS: RowFilter = (Member, true())
 
 
 def build_upcoming_filter(model: type[Occurrence], now: datetime) -> Filter:

@@ -1,5 +1,5 @@
 from datetime import date
-from typing import ClassVar, Literal, cast
+from typing import ClassVar, Literal
 
 from sqlalchemy import select
 
@@ -8,7 +8,7 @@ from siteattest.members.models import Member
 from siteattest.schedules.expansion import expand_series_by_id
 from siteattest.schedules.models import Occurrence, Series, ShiftSeries, TaskSeries
 from siteattest.schedules.occurrences import (
-    build_changeable_filter,
+    ALL_MEMBERS,
     build_upcoming_filter,
     cancel_occurrence,
     merge_schedule_fields,
@@ -25,9 +25,9 @@ from siteattest.schedules.schemas import (
 )
 from siteattest.sites.models import Site
 from siteattest.sites.service import get_schedulable_site
-from siteattest.sync.batch import Batch, Reference
+from siteattest.submissions.models import Submission
+from siteattest.sync.batch import Batch, Reference, RowFilter
 from siteattest.sync.operation import Operation
-from siteattest.sync.write import CompanyWrite
 from siteattest.tasks.service import get_managed_row, require_assignable
 
 
@@ -35,19 +35,34 @@ class AlreadyRepeatingError(DomainError):
     code = "already_repeating"
 
 
-async def load_selected_occurrences(
-    write: CompanyWrite, series: Series, from_date: date | None
-) -> list[tuple[date, Occurrence]]:
-    """Return the occurrence on `from_date` and the upcoming ones after it, with their dates."""
-    model = series.occurrence_model
-    is_selected = build_upcoming_filter(model, write.now) & model.occurrence_date.is_not(None)
-    if from_date is not None:
-        is_later = is_selected & (model.occurrence_date > from_date)
-        is_selected = (model.occurrence_date == from_date) | is_later
-    query = select(model.occurrence_date, model).where(
-        model.series_id == series.id, is_selected, build_changeable_filter(model)
-    )
-    return cast(list[tuple[date, Occurrence]], (await write.session.execute(query)).all())
+class SeriesRangeOperation(Operation):
+    """Acts on the occurrence of `from_date` and the upcoming ones after it."""
+
+    series_model: ClassVar[type[Series]]
+    payload: SeriesRange
+
+    def list_row_filters(self, batch: Batch) -> list[RowFilter]:
+        model = self.series_model.occurrence_model
+        is_candidate = build_upcoming_filter(model, batch.write.now)
+        if self.payload.from_date:
+            is_candidate |= model.occurrence_date == self.payload.from_date
+        is_candidate &= model.series_id == self.entity_id
+        has_candidate_task = Submission.task_id.in_(select(model.id).where(is_candidate))
+        return [(model, is_candidate), (Submission, has_candidate_task)]
+
+    def list_selected_occurrences(self, batch: Batch) -> list[tuple[date, Occurrence]]:
+        """Return them with their dates. A task that has a submission is omitted."""
+        from_date = self.payload.from_date
+        submitted_ids = {row.task_id for row in batch.list_rows(Submission) if not row.deleted}
+        selected = []
+        for row in batch.list_rows(self.series_model.occurrence_model):
+            row_date = row.occurrence_date
+            if row.series_id != self.entity_id or row_date is None:
+                continue
+            is_later = row.get_period()[0] > batch.write.now and row_date > (from_date or date.min)
+            if (row_date == from_date or is_later) and not (row.deleted or row.id in submitted_ids):
+                selected.append((row_date, row))
+        return selected
 
 
 class CreateSeries(Operation):
@@ -92,16 +107,18 @@ class CreateSeries(Operation):
         batch.defer_step(expand_series_by_id, series.id)
 
 
-class UpdateSeries(Operation):
+class UpdateSeries(SeriesRangeOperation):
     """Occurrences change in place, so that work recorded offline still finds its task."""
 
-    series_model: ClassVar[type[Series]]
     op: Literal["update"]
     payload: SeriesChanges
 
     def list_references(self) -> list[Reference]:
         member_id = self.payload.member_id
         return [(self.series_model, self.entity_id), *([(Member, member_id)] if member_id else [])]
+
+    def list_row_filters(self, batch: Batch) -> list[RowFilter]:
+        return [*super().list_row_filters(batch), ALL_MEMBERS]
 
     async def apply(self, batch: Batch) -> None:
         write, from_date = batch.write, self.payload.from_date
@@ -112,9 +129,7 @@ class UpdateSeries(Operation):
         await merge_schedule_fields(write, series, changes, self.updated_at)
 
         field_names = [name for key in changes for name in series.derived_fields.get(key, [])]
-        for occurrence_date, occurrence in await load_selected_occurrences(
-            write, series, from_date
-        ):
+        for occurrence_date, occurrence in self.list_selected_occurrences(batch):
             if "weekdays" in changes and occurrence_date.isoweekday() not in series.weekdays:
                 cancel_occurrence(occurrence)
             else:
@@ -130,10 +145,8 @@ class UpdateSeries(Operation):
         batch.defer_step(expand_series_by_id, series.id)
 
 
-class EndSeries(Operation):
-    series_model: ClassVar[type[Series]]
+class EndSeries(SeriesRangeOperation):
     op: Literal["delete"]
-    payload: SeriesRange
 
     def list_references(self) -> list[Reference]:
         return [(self.series_model, self.entity_id)]
@@ -141,7 +154,7 @@ class EndSeries(Operation):
     async def apply(self, batch: Batch) -> None:
         write, from_date = batch.write, self.payload.from_date
         series = get_managed_row(batch, self.series_model, self.entity_id)
-        for _, occurrence in await load_selected_occurrences(write, series, from_date):
+        for _, occurrence in self.list_selected_occurrences(batch):
             cancel_occurrence(occurrence)
         last_date = (from_date or get_local_date(write.now, series.time_zone)) - ONE_DAY
         series.ends_on = min(series.ends_on or date.max, last_date)

@@ -6,12 +6,12 @@ from sqlalchemy import select
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
 from siteattest.schedules.models import Shift
-from siteattest.schedules.occurrences import merge_schedule_fields
+from siteattest.schedules.occurrences import ALL_MEMBERS, merge_schedule_fields
 from siteattest.schedules.schemas import NewShift, ShiftChanges, ShiftCover
 from siteattest.sites.models import Site
 from siteattest.sites.operations import get_assignable_members
 from siteattest.sites.service import get_schedulable_site
-from siteattest.sync.batch import Batch, Reference
+from siteattest.sync.batch import Batch, Reference, RowFilter
 from siteattest.sync.operation import Operation
 from siteattest.tasks.models import Task
 from siteattest.tasks.service import (
@@ -57,6 +57,9 @@ class UpdateShift(Operation):
         member_id = self.payload.member_id
         return [(Shift, self.entity_id), *([(Member, member_id)] if member_id else [])]
 
+    def list_row_filters(self, batch: Batch) -> list[RowFilter]:
+        return [ALL_MEMBERS]
+
     async def apply(self, batch: Batch) -> None:
         shift = get_editable_shift(batch, self.entity_id)
         values = dict(self.payload.period or {})
@@ -87,6 +90,9 @@ class CoverShift(Operation):
     def list_references(self) -> list[Reference]:
         return [(Shift, self.entity_id), (Member, self.payload.member_id)]
 
+    def list_row_filters(self, batch: Batch) -> list[RowFilter]:
+        return [ALL_MEMBERS]
+
     async def apply(self, batch: Batch) -> None:
         write = batch.write
         shift = get_editable_shift(batch, self.entity_id)
@@ -103,6 +109,7 @@ class CoverShift(Operation):
             return
         if not member.has_site(shift.site_id):
             member.set_site_ids({*member.site_ids, shift.site_id})
+        # Not preloaded: an earlier operation of the batch may have created or moved the shift.
         query = select(Task).where(
             Task.assignee_id == absent_member_id,
             Task.site_id == shift.site_id,

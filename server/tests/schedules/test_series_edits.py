@@ -4,7 +4,13 @@ import pytest
 
 from siteattest.schedules.jobs import expand_due_series
 from siteattest.tasks.models import Task
-from tests.schedules.builders import EVERY_DAY, MONDAY_NOON, build_instant, build_series_edit
+from tests.schedules.builders import (
+    EVERY_DAY,
+    MONDAY_NOON,
+    build_instant,
+    build_series_edit,
+    build_task_series_item,
+)
 from tests.support.phone import build_item, build_submission_item
 
 
@@ -169,3 +175,11 @@ async def test_series_at_another_site_cannot_be_changed(schedule, team, op):
     series = await schedule.create_task_series(siteId=team.other_site.id, memberId=team.owner.id)
 
     assert await team.manager.push_outcomes(build_series_edit(series, None, op)) == ["not_found"]
+
+
+async def test_series_created_and_edited_in_one_batch_follows_the_edit(schedule, team):
+    series = build_task_series_item(team)
+
+    await team.manager.push(series, build_series_edit(series, None, weekdays=[2]))
+
+    assert list(await schedule.load_tasks()) == [9]

@@ -107,7 +107,7 @@ export function SiteWeekCard({
               maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
               style={styles.fill}
             >
-              {formatLocalDate(date, 'ddd\nD')}
+              {`${formatLocalDate(date, 'ddd')}\n${formatLocalDate(date, 'D')}`}
             </Typography>
           ))}
         </Row>
