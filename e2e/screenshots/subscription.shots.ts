@@ -10,6 +10,12 @@ async function openSubscription(phone: Phone, t: TFunction) {
     .click();
 }
 
+test('Settings card', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.owner);
+  await phone.getByRole('tab', { name: t('navigation.tabs.settings') }).click();
+  await capture(phone, 'subscription-card');
+});
+
 test('trial and checkout', async ({ company, openPhone, t }) => {
   const phone = await openPhone(company.owner, {
     device: { isInvoiceBilling: true },
