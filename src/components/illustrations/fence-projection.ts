@@ -28,7 +28,8 @@ export function projectFence(
     longitudeDelta * METERS_PER_DEGREE * Math.cos((center.lat * Math.PI) / 180);
   const southM = (center.lat - position.lat) * METERS_PER_DEGREE;
   const positionScale =
-    (viewportSizePx * POSITION_OFFSET_RATIO) / Math.hypot(eastM, southM);
+    (viewportSizePx * POSITION_OFFSET_RATIO) /
+    Math.max(1, Math.hypot(eastM, southM));
   const scale = Math.min(fenceScale, positionScale);
   return {
     radiusPx: radiusM * scale,

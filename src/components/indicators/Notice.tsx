@@ -22,6 +22,9 @@ export interface NoticeProps {
   onPress?: () => void;
 }
 
+// Beside a longer message, the action's label would squeeze it into a narrow column.
+const MAX_SINGLE_LINE_LENGTH = 30;
+
 export const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
   success: CircleCheck,
@@ -40,6 +43,13 @@ export function Notice({
   const { colors } = useTheme();
   useAnnouncement(tone === 'neutral' ? undefined : message);
 
+  const isActionBelow =
+    Boolean(title) || message.length > MAX_SINGLE_LINE_LENGTH;
+  const action =
+    onPress && actionLabel ? (
+      <Typography variant="label">{actionLabel}</Typography>
+    ) : null;
+
   const content = (
     <>
       <Icon icon={icon} size={18} color={tone} />
@@ -55,7 +65,9 @@ export function Notice({
         >
           {message}
         </Typography>
+        {isActionBelow && action}
       </View>
+      {!isActionBelow && action}
     </>
   );
 
@@ -67,11 +79,6 @@ export function Notice({
       {onPress ? (
         <Touchable onPress={onPress} style={styles.row}>
           {content}
-          {actionLabel ? (
-            <Typography variant="label" align="right" style={styles.action}>
-              {actionLabel}
-            </Typography>
-          ) : null}
           <Icon icon={ChevronRight} size={16} color={tone} />
         </Touchable>
       ) : (
@@ -94,5 +101,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  action: { maxWidth: '32%' },
 });

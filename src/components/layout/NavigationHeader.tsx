@@ -38,7 +38,9 @@ export function NavigationHeader({
           {title}
         </Typography>
       ) : null}
-      <View style={[styles.side, styles.action]}>{action}</View>
+      <View style={[styles.side, styles.action]}>
+        {action || <View style={styles.spacer} />}
+      </View>
     </View>
   );
 }
@@ -59,5 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   action: { justifyContent: 'flex-end', paddingRight: spacing.sm },
+  spacer: { width: sizes.touchTarget - spacing.sm },
   title: { flexShrink: 1 },
 });

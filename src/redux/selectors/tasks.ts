@@ -5,16 +5,10 @@ import { getTaskProgress, type TaskProgress } from '../../utils/task-status';
 import { splitTodayTasks, type TodayTasks } from '../../utils/today-tasks';
 import type { RootState } from '../store';
 import { selectCompany, selectMemberId } from './identity';
+import { LATEST_RESULTS } from './memoization';
 import { createRowIndex, selectRow, selectRows, selectTable } from './tables';
 
 export type TaskFilter = 'mine' | 'team';
-
-// The arguments change with the clock, and the default cache would keep every result.
-const LATEST_RESULTS = {
-  memoize: lruMemoize,
-  memoizeOptions: { maxSize: 4 },
-  argsMemoize: lruMemoize,
-};
 
 export const selectSubmissionsByTask = createRowIndex(
   'submissions',

@@ -1,3 +1,5 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/indicators/Notice';
@@ -38,6 +40,7 @@ export function AttemptOutcome({ attempt }: AttemptOutcomeProps): JSX.Element {
       return (
         <Notice
           tone="warning"
+          icon={attempt.isComplete ? Clock : CloudUpload}
           message={t(
             attempt.isComplete
               ? 'tasks.attempt.inReview'

@@ -70,7 +70,11 @@ export function PhotoGrid({
           )}
         </View>
       ))}
-      {nextTile && <View style={styles.cell}>{nextTile}</View>}
+      {nextTile && (
+        <View style={photos.length % 2 === 0 ? styles.wideCell : styles.cell}>
+          {nextTile}
+        </View>
+      )}
     </View>
   );
 }
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.md,
   },
   cell: { width: '48.3%', aspectRatio: 0.87 },
+  wideCell: { width: '100%', minHeight: 120 },
   fill: { flex: 1 },
   photo: { flex: 1, borderRadius: radii.card },
   remove: { position: 'absolute', top: spacing.xs, right: spacing.xs },
