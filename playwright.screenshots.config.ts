@@ -4,6 +4,8 @@ import { createBaseConfig } from './e2e/support/base-config';
 export default defineConfig(createBaseConfig('--seed'), {
   testDir: 'e2e/screenshots',
   testMatch: '*.shots.ts',
+  // One test captures several screens.
+  timeout: 240_000,
   use: { deviceScaleFactor: 2 },
   projects: [
     { name: 'dark', use: { colorScheme: 'dark' } },

@@ -26,12 +26,15 @@ export function createBaseConfig(serveFlags = ''): PlaywrightTestConfig {
       reducedMotion: 'reduce',
       actionTimeout: 15_000,
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: findChromium() },
+      launchOptions: {
+        executablePath: findChromium(),
+        args: ['--disable-gpu'],
+      },
     },
     webServer: {
       command: `node --import tsx e2e/support/serve.mts ${serveFlags}`,
       url: PREVIEW_URL,
-      timeout: 180_000,
+      timeout: 300_000,
     },
   };
 }

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Page, Request } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { DemoRole } from '../../dev/preview/demo-accounts';
 import type { LaunchOptions } from '../../dev/preview/launch-options';
@@ -30,8 +30,7 @@ export const test = baseTest.extend<Fixtures>({
     ),
 });
 
-/** Resolves once the DOM stops changing, so that photos have loaded. */
-function waitUntilIdle(page: Page): Promise<void> {
+function waitUntilDomIsIdle(page: Page): Promise<void> {
   return page.evaluate(
     ([idleDurationMs, timeoutMs]) =>
       new Promise<void>(resolve => {
@@ -50,11 +49,29 @@ function waitUntilIdle(page: Page): Promise<void> {
   );
 }
 
+async function listPhotoDownloads(page: Page): Promise<Request[]> {
+  return (await page.requests()).filter(request =>
+    request.url().includes('/photos/'),
+  );
+}
+
+/** A finished download can start a queued one, so this repeats until none starts. */
+async function waitUntilPhotosAreShown(page: Page): Promise<void> {
+  const downloads = await listPhotoDownloads(page);
+  await Promise.all(downloads.map(request => request.response()));
+  await waitUntilDomIsIdle(page);
+  if ((await listPhotoDownloads(page)).at(-1) !== downloads.at(-1)) {
+    await waitUntilPhotosAreShown(page);
+  }
+}
+
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     // Phones scroll by touch; this rule asks for keyboard focus on a scroll view.
     .disableRules('scrollable-region-focusable')
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
@@ -65,7 +82,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /** Writes screenshots/<project>/<name>.png and checks the screen with axe. */
 export async function capture(page: Page, name: string): Promise<void> {
-  await waitUntilIdle(page);
+  await waitUntilPhotosAreShown(page);
   await page.screenshot({
     path: `screenshots/${test.info().project.name}/${name}.png`,
   });
