@@ -1,5 +1,8 @@
+from datetime import timedelta
+
 import pytest
 
+from siteattest.clock import get_now
 from siteattest.submissions.models import Submission
 from siteattest.tasks.models import Task
 from tests.support.phone import build_item, build_review_item, build_submission_item
@@ -122,3 +125,15 @@ async def test_complete_submission_cannot_be_withdrawn(team, task):
     outcomes = await team.staff.push_outcomes(build_item("submission", "delete", item["entityId"]))
 
     assert outcomes == ["submission_complete"]
+
+
+async def test_delta_with_a_resubmission_holds_the_earlier_attempts(factory, team):
+    old_task = await factory.create_task(team, due_at=get_now() - timedelta(days=30))
+    first_item = await team.staff.submit(old_task)
+    await team.supervisor.push(build_review_item(first_item["entityId"], "rejected", "Wet floor"))
+    assert await team.manager.pull_rows("submissions") == {}
+
+    second_item = await team.staff.submit(old_task)
+
+    submissions = await team.manager.pull_rows("submissions")
+    assert set(submissions) == {first_item["entityId"], second_item["entityId"]}

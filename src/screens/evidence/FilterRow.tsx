@@ -1,9 +1,10 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../components/layout/Row';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStoreSelector } from '../../hooks/store';
 import { selectMembers } from '../../redux/selectors/members';
 import { selectSites } from '../../redux/selectors/sites';
+import { spacing } from '../../themes/tokens';
 import { sortBy } from '../../utils/collections';
 import type { EvidenceFilter } from '../../utils/evidence-filter';
 import { DateFilter } from './DateFilter';
@@ -28,7 +29,13 @@ export function FilterRow({
   const { startDate, endDate } = filter;
 
   return (
-    <Row gap="xs" wrap>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.content}
+    >
       <OptionFilter
         title={t('review.filter.site')}
         anyLabel={t('review.filter.allSites')}
@@ -75,6 +82,11 @@ export function FilterRow({
           })
         }
       />
-    </Row>
+    </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.lg },
+  content: { gap: spacing.xs, paddingHorizontal: spacing.lg },
+});

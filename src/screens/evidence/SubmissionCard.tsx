@@ -57,6 +57,7 @@ export function SubmissionCard({
               <Typography
                 variant="caption"
                 color="textSecondary"
+                style={styles.time}
               >{`· ${time}`}</Typography>
             </Row>
           </View>
@@ -72,4 +73,5 @@ const styles = StyleSheet.create({
   thumbnail: { width: 76, height: 76 },
   texts: { flex: 1 },
   details: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -78,6 +78,6 @@ export function useEvidenceHistory(filter: EvidenceFilter): EvidenceHistory {
     hasNextPage,
     isRefreshing,
     loadNextPage: () => setEndReachedEntryId(lastEntryId),
-    refresh: () => void refresh(),
+    refresh,
   };
 }

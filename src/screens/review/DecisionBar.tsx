@@ -59,7 +59,7 @@ export function DecisionBar({
         <Button
           icon={Check}
           label={t('review.approve')}
-          onPress={() => void saveDecision({ status: 'approved' })}
+          onPress={() => saveDecision({ status: 'approved' })}
           style={styles.approve}
         />
       </Row>
@@ -68,7 +68,7 @@ export function DecisionBar({
         submission={submission}
         errorMessage={errorMessage}
         onReject={rejectReason =>
-          void saveDecision({ status: 'rejected', rejectReason })
+          saveDecision({ status: 'rejected', rejectReason })
         }
         onClose={() => setIsRejecting(false)}
       />

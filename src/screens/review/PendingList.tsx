@@ -80,7 +80,7 @@ export function PendingList({
       <PendingCard
         submission={item}
         isLocked={isLocked}
-        onApprove={isReadOnly ? undefined : () => void approveSubmission(item)}
+        onApprove={isReadOnly ? undefined : () => approveSubmission(item)}
       />
     );
   }

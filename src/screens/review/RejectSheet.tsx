@@ -61,7 +61,7 @@ export function RejectSheet({
           <Button
             variant="danger"
             label={t('review.rejectSheet.confirm')}
-            onPress={() => void submitRejection()}
+            onPress={() => submitRejection()}
           />
         </>
       }

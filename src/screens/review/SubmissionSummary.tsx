@@ -33,7 +33,7 @@ export function SubmissionSummary({
   const [lastRejection] = earlierRejections;
 
   return (
-    <Stack gap="md">
+    <Stack gap="sm">
       <Row gap="sm">
         <View style={styles.heading}>
           <TaskHeading entry={submission} maxTitleLineCount={2} />

@@ -29,7 +29,10 @@ export function SubmissionViewer({
       <View
         style={[
           styles.screen,
-          { paddingTop: safeArea.top, paddingBottom: safeArea.bottom },
+          {
+            paddingTop: safeArea.top,
+            paddingBottom: Math.max(safeArea.bottom, spacing.md),
+          },
         ]}
       >
         <StatusBar barStyle="light-content" />
@@ -65,13 +68,12 @@ const styles = StyleSheet.create({
   summary: {
     flexGrow: 0,
     maxHeight: '40%',
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
   },
 });

@@ -23,7 +23,7 @@ export function SupersededNotice({ item }: SupersededNoticeProps): JSX.Element {
       title={item.subject}
       message={dismissal.errorMessage ?? explanation}
       actionLabel={t('review.queue.dismiss')}
-      onPress={() => void dismissal.run()}
+      onPress={() => dismissal.run()}
     />
   );
 }
