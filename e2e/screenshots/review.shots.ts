@@ -44,7 +44,13 @@ test('evidence history', async ({ openDemoPhone, t }) => {
 
   await getButton(phone, t('review.filter.date')).click();
   await capture(phone, 'review-history-dates');
+});
 
+test('filtered history and detail', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('manager');
+  await openQueue(phone, t);
+  await openHistory(phone, t);
+  await getButton(phone, t('review.filter.date')).click();
   await phone
     .getByRole('radio', { name: t('review.filter.presets.lastMonth') })
     .click();
