@@ -52,6 +52,8 @@ test('joining by invite', async ({ company, openPhone, t }) => {
   await tapButton(phone, t('auth.signUp.joinSubmit'));
   await openSettings(phone, t);
   await capture(phone, 'settings-staff-unconfirmed');
+  await tapButton(phone, t('settings.verifyEmail.title'));
+  await capture(phone, 'settings-verify-email');
   await phone.openLink(await getAppLink(mail));
   await capture(phone, 'auth-ignored-link');
   await phone.goto(/http\S+/.exec(mail.text)![0]);
@@ -128,4 +130,35 @@ test('invites', async ({ openPhone, t }) => {
   await capture(phone, 'people-pending-sheet');
   await tapButton(phone, t('auth.code.resend'));
   await capture(phone, 'people-reissued');
+});
+
+test('restricted states', async ({ company, openPhone, t }) => {
+  const { owner, manager, staff } = company;
+  const site = await company.addSite({ name: 'Northgate Clinic' });
+  const sharedMember = await company.addMember(
+    'María de los Ángeles Fernández-Villanueva',
+    'staff',
+    [company.site.id, site.id],
+  );
+  await owner.api.post(`/members/${staff.id}/deactivate`, {});
+  const phone = await openPhone(manager);
+  async function captureMember(name: string, fileName: string) {
+    await phone.getByLabel(t('people.search')).fill(name);
+    await getButton(phone, new RegExp(name)).click();
+    await capture(phone, fileName);
+    await tapButton(phone, t('common.back'));
+  }
+  await openSettings(phone, t);
+  await tapButton(phone, t('people.title'));
+  await captureMember(sharedMember.name, 'people-member-restricted');
+  await captureMember(staff.name, 'people-member-deactivated');
+  await tapButton(phone, t('common.back'));
+  await tapButton(phone, t('settings.account.title'));
+  await tapButton(phone, t('settings.delete.title.account'));
+  await capture(phone, 'settings-delete-account');
+  await phone.setAirplaneMode(true);
+  await phone.reload();
+  await openSettings(phone, t);
+  await tapButton(phone, t('settings.account.title'));
+  await capture(phone, 'settings-account-offline');
 });
