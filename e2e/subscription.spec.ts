@@ -101,7 +101,9 @@ test('the fake billing service activates a plan at once', async ({
 
   await purchasePlan(phone, 'Business');
 
-  await expect(phone.getByText('4 of 100 seats used')).toBeVisible();
+  await expect(
+    phone.getByRole('progressbar', { name: '4 of 100 seats used' }),
+  ).toBeVisible();
 });
 
 for (const [step, screenTitle] of [

@@ -78,7 +78,6 @@ export function CheckoutSheet({
         <Notice
           tone="neutral"
           icon={Mail}
-          title={t('subscription.checkout.invoiceTitle')}
           message={t('subscription.checkout.invoiceMessage')}
         />
         {replacedOrder && replacedOrder.planId !== plan.id && (

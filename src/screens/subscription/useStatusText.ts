@@ -7,6 +7,8 @@ import type { Tone } from '../../themes/theme';
 import { toMoment } from '../../utils/dates';
 import { getPlanName } from '../../utils/subscription';
 
+const UNBROKEN_DATE_FORMAT = 'D\u00a0MMM\u00a0YYYY';
+
 const STATUS_TONES: Record<SubscriptionStatus, Tone> = {
   trial: 'success',
   active: 'success',
@@ -46,7 +48,7 @@ export function useStatusText(): StatusText {
     tone: STATUS_TONES[status],
     headline: getHeadline(),
     detail: t(`subscription.detail.${status}`, {
-      date: toMoment(endsAt, timeZone).format('D MMM YYYY'),
+      date: toMoment(endsAt, timeZone).format(UNBROKEN_DATE_FORMAT),
     }),
   };
 }
