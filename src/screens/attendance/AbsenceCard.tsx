@@ -12,6 +12,7 @@ import { Typography } from '../../components/text/Typography';
 import { useCanManage } from '../../hooks/useCanManage';
 import { useNow } from '../../hooks/useNow';
 import { describeLastSync, formatWorkPeriod } from '../../i18n/attendance';
+import type { Shift } from '../../types/schedules';
 import type { Absence } from '../../utils/site-status';
 import { CoverSheet } from '../shifts/CoverSheet';
 import { useCheckInContext } from './useCheckInContext';
@@ -26,7 +27,8 @@ export function AbsenceCard({
   isSiteShown = false,
 }: AbsenceCardProps): JSX.Element {
   const { t } = useTranslation();
-  const [isCovering, setIsCovering] = useState(false);
+  // A list can recycle this card for another shift while the sheet is open.
+  const [shiftToCover, setShiftToCover] = useState<Shift | null>(null);
   const canManage = useCanManage();
   const hasEnded = Date.parse(shift.endsAt) <= useNow();
   const { memberName, siteName, timeZone } = useCheckInContext(shift);
@@ -41,7 +43,7 @@ export function AbsenceCard({
       variant="outline"
       size="compact"
       label={t('attendance.absence.cover')}
-      onPress={() => setIsCovering(true)}
+      onPress={() => setShiftToCover(shift)}
     />
   );
 
@@ -80,8 +82,11 @@ export function AbsenceCard({
           </Row>
         </Stack>
       </Row>
-      {isCovering && (
-        <CoverSheet shift={shift} onClose={() => setIsCovering(false)} />
+      {shiftToCover && (
+        <CoverSheet
+          shift={shiftToCover}
+          onClose={() => setShiftToCover(null)}
+        />
       )}
     </Card>
   );

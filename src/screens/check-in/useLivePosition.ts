@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useServices } from '../../hooks/contexts';
 import { useLocationFix } from '../../hooks/useLocationFix';
 import type { LocationSource } from '../../redux/thunks/attendance';
@@ -9,13 +9,22 @@ export interface LivePosition extends LocationSource {
   isDenied: boolean;
 }
 
+interface RequestedResult {
+  result: LocationResult;
+  /** `result` applies until this periodic result changes. */
+  replaces: LocationResult | null;
+}
+
 /** The latest of the periodic fixes and those that the member asked for. */
 export function useLivePosition(): LivePosition {
   const { location } = useServices();
   const periodicResult = useLocationFix(true);
-  const [result, setResult] = useState<LocationResult | null>(null);
+  const [requested, setRequested] = useState<RequestedResult>();
   const [isRequesting, setIsRequesting] = useState(false);
-  useEffect(() => setResult(periodicResult), [periodicResult]);
+  const result =
+    periodicResult && requested?.replaces === periodicResult
+      ? requested.result
+      : periodicResult;
 
   return {
     recentFix: result?.status === 'located' ? result.fix : null,
@@ -24,7 +33,7 @@ export function useLivePosition(): LivePosition {
     async requestFix() {
       setIsRequesting(true);
       const requestedResult = await location.getFix();
-      setResult(requestedResult);
+      setRequested({ result: requestedResult, replaces: periodicResult });
       setIsRequesting(false);
       return requestedResult;
     },
