@@ -1,7 +1,15 @@
 import type { TFunction } from 'i18next';
+import { HOUR_MS } from '../../src/utils/dates';
+import {
+  addDays,
+  formatLocalDate,
+  getLocalDate,
+  getWeekStart,
+} from '../../src/utils/wall-clock';
 import { signInDemoMember } from '../support/member';
 import type { Phone } from '../support/phone';
 import { capture, expect, test } from '../support/screenshots';
+import { setSubscriptionStatus } from '../support/billing';
 
 function tapButton(phone: Phone, name: string | RegExp) {
   return phone.getByRole('button', { name, exact: true }).first().click();
@@ -10,6 +18,14 @@ function tapButton(phone: Phone, name: string | RegExp) {
 async function openShifts(phone: Phone, t: TFunction) {
   await phone.getByRole('tab', { name: t('navigation.tabs.sites') }).click();
   await phone.getByRole('radio', { name: t('sites.segments.shifts') }).click();
+}
+
+/** Matches the day of the month, since the month's name depends on the language. */
+function getWeekButtonName(weekOffset: number): RegExp {
+  const weekStart = getWeekStart(getLocalDate(Date.now(), 'America/New_York'));
+  return new RegExp(
+    `^${formatLocalDate(addDays(weekStart, 7 * weekOffset), 'D')} \\D+$`,
+  );
 }
 
 function waitUntilSynced(phone: Phone, t: TFunction) {
@@ -66,12 +82,11 @@ test('shifts', async ({ openDemoPhone, t }) => {
   await openShifts(phone, t);
   await capture(phone, 'schedules-week');
 
-  await phone
-    .getByRole('heading', { name: t('shifts.week.thisWeek') })
-    .locator('xpath=following-sibling::*')
-    .click();
-  await capture(phone, 'schedules-next-week');
+  await tapButton(phone, getWeekButtonName(1));
+  await tapButton(phone, getWeekButtonName(2));
+  await capture(phone, 'schedules-week-planned');
 
+  await tapButton(phone, getWeekButtonName(1));
   await tapButton(phone, /\d\d:\d\d – \d\d:\d\d$/);
   await capture(phone, 'schedules-shift');
 
@@ -101,4 +116,35 @@ test('no repeating tasks', async ({ company, openPhone, t }) => {
   await waitUntilSynced(phone, t);
   await phone.openLink(`siteattest://sites/${company.site.id}/repeating-tasks`);
   await capture(phone, 'schedules-series-empty');
+});
+
+test('shift without a member, then read-only', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const { owner, site, staff } = company;
+  await owner.pushOperation('shift', 'create', {
+    siteId: site.id,
+    memberId: staff.id,
+    startsAt: new Date(),
+    endsAt: new Date(Date.now() + 4 * HOUR_MS),
+  });
+  await owner.pushOperation(
+    'site',
+    'update',
+    { removedMemberIds: [staff.id] },
+    site.id,
+  );
+  const phone = await openPhone(company.manager);
+  await openShifts(phone, t);
+  await capture(phone, 'schedules-week-needs-cover');
+
+  await setSubscriptionStatus(company, 'expired');
+  await expect(
+    phone.getByRole('button', {
+      name: t('shifts.week.addTo', { site: site.name }),
+    }),
+  ).toBeHidden();
+  await capture(phone, 'schedules-week-read-only');
 });

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { JSX } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Stepper } from '../../components/inputs/Stepper';
 import { Row } from '../../components/layout/Row';
@@ -30,6 +30,9 @@ import { useEditorContext } from './useEditorContext';
 
 const DEFAULT_LEAD_MS = 3 * HOUR_MS;
 const DEFAULT_DUE_HOUR = 22;
+// With large text, the two fields wrap onto separate lines.
+const DATE_FIELD_WIDTH = 176;
+const TIME_FIELD_WIDTH = 132;
 
 /** On the hour: two to three hours from now, or in the evening of the day at `dayMs`. */
 function getDefaultDueMs(dayMs: number | undefined, timeZone: string): number {
@@ -60,6 +63,7 @@ function TaskForm({ target, params }: TaskFormProps): JSX.Element {
     resolver: zodResolver(createTaskSchema(t, context)),
   });
   const { control } = form;
+  const { fontScale } = useWindowDimensions();
   const { occurrence, series } = context.target;
   const isNew = !occurrence && !series;
   const isNewSeries = useWatch({ control, name: 'repeat' }) !== 'none' && isNew;
@@ -88,9 +92,11 @@ function TaskForm({ target, params }: TaskFormProps): JSX.Element {
         memberLabel={t('taskEditor.assignee')}
         siteOptions={isNew ? siteOptions : undefined}
       />
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm" align="flex-start" wrap>
         {(isNew || occurrence) && (
-          <View style={styles.date}>
+          <View
+            style={[styles.date, { minWidth: DATE_FIELD_WIDTH * fontScale }]}
+          >
             <FormDateTimeField
               control={control}
               name="date"
@@ -103,7 +109,7 @@ function TaskForm({ target, params }: TaskFormProps): JSX.Element {
             />
           </View>
         )}
-        <View style={styles.time}>
+        <View style={[styles.time, { minWidth: TIME_FIELD_WIDTH * fontScale }]}>
           <FormDateTimeField
             control={control}
             name="time"
