@@ -7,6 +7,8 @@ const extensions = ['.mjs', '.js', '.ts', '.tsx'].flatMap(extension => [
   `.web${extension}`,
   extension,
 ]);
+// Without Vite's default `jsnext:main`, which gives moment and its locales separate instances.
+const mainFields = ['browser', 'module'];
 const getPath = (name: string): string =>
   fileURLToPath(new URL(name, import.meta.url));
 
@@ -15,7 +17,11 @@ export default defineConfig(({ command }) => ({
   plugins: [react()],
   clearScreen: false,
   define: { __DEV__: command === 'serve', global: 'globalThis' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions,
+    mainFields,
+  },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
   server: { strictPort: true },
   preview: { strictPort: true },

@@ -13,7 +13,7 @@ import type { Tone } from '../themes/theme';
 import { formatTime } from '../utils/dates';
 import { useStoreSelector } from './store';
 
-export interface SyncSummary {
+export interface SyncBannerState {
   label: string;
   tone: Tone;
   icon: LucideIcon;
@@ -21,7 +21,7 @@ export interface SyncSummary {
   isProminent?: boolean;
 }
 
-export function useSyncSummary(): SyncSummary {
+export function useSyncSummary(): SyncBannerState {
   const { t } = useTranslation();
   const items = useStoreSelector(selectQueueItems);
   const stoppedCount = useStoreSelector(selectStoppedItemCount);

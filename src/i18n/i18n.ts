@@ -2,8 +2,9 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { moment } from '../utils/dates';
 import en from './locales/en';
+import es from './locales/es.json';
 
-const resources = { en: { translation: en } };
+const resources = { en: { translation: en }, es: { translation: es } };
 
 export const i18n = i18next.createInstance();
 

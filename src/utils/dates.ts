@@ -5,6 +5,10 @@
  */
 import type { Moment } from 'moment';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import 'moment/locale/es';
+
+// Importing a locale also selects it.
+moment.locale('en');
 
 export { moment };
 

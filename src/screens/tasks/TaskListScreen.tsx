@@ -13,6 +13,7 @@ import { useStoreSelector } from '../../hooks/store';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectHasRole } from '../../redux/selectors/identity';
+import { selectRows } from '../../redux/selectors/tables';
 import type { TaskFilter } from '../../redux/selectors/tasks';
 import { SetupList } from '../setup/SetupList';
 import { PendingSeriesList } from '../task-editor/PendingSeriesList';
@@ -29,6 +30,9 @@ export function TaskListScreen(): JSX.Element {
     selectHasRole(state, 'supervisor'),
   );
   const isManager = useStoreSelector(state => selectHasRole(state, 'manager'));
+  const hasSites = useStoreSelector(
+    state => selectRows(state, 'sites').length > 0,
+  );
   const canCreate = !useIsReadOnly() && isManager;
   const [teamFilter, setTeamFilter] = useState<TaskFilter>('team');
   const [teamDayOffset, setTeamDayOffset] = useState(0);
@@ -63,7 +67,7 @@ export function TaskListScreen(): JSX.Element {
       }
     >
       <SetupList />
-      {isReviewer && (
+      {isReviewer && hasSites && (
         <TeamTaskControls
           filter={filter}
           dayOffset={dayOffset}
