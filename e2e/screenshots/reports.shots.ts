@@ -61,7 +61,7 @@ test('payroll check and exports', async ({ openDemoPhone, t }) => {
     timeout: 30_000,
   });
   // Chromium's PDF viewer gives the page no signal that it has painted.
-  await phone.waitForTimeout(4000);
+  await phone.waitForTimeout(12_000);
   await capture(phone, 'reports-pdf-preview');
 });
 
