@@ -7,6 +7,7 @@ from siteattest.clock import get_now
 from siteattest.submissions.models import Submission
 from siteattest.tasks.models import Task
 from tests.auth.helpers import create_invite_code, get_outcome, post_signup, set_password
+from tests.schedules.builders import build_task_series_item
 from tests.support.phone import build_review_item, build_submission_item
 
 
@@ -156,3 +157,32 @@ async def test_manager_cannot_grant_sites_to_a_manager_through_reassignment(fact
     other_manager = await factory.create_member(team.company, "manager", [team.other_site])
 
     assert get_outcome(await reassign_work(team.manager, team.staff, other_manager)) == "forbidden"
+
+
+async def create_daily_series(team):
+    item = build_task_series_item(team, startsOn=get_now().date())
+    assert await team.owner.push_outcomes(item) == ["applied"]
+
+
+async def get_open_task_count(team, member):
+    return (await team.owner.get(f"/members/{member.id}/work")).json()["openTaskCount"]
+
+
+async def test_series_pauses_at_deactivation_and_resumes_at_reactivation(team):
+    await create_daily_series(team)
+
+    await deactivate_member(team.owner, team.staff)
+    paused_task_count = await get_open_task_count(team, team.staff)
+    await team.owner.post(f"/members/{team.staff.id}/reactivate")
+
+    assert paused_task_count == 0
+    assert await get_open_task_count(team, team.staff) >= 7
+
+
+async def test_paused_series_can_be_reassigned(team):
+    await create_daily_series(team)
+    await deactivate_member(team.owner, team.staff)
+
+    await reassign_work(team.owner, team.staff, team.supervisor)
+
+    assert await get_open_task_count(team, team.supervisor) >= 7

@@ -28,7 +28,12 @@ export function ProfileHeader({
       >
         {name}
       </Typography>
-      <Typography variant="caption" color="textSecondary" align="center">
+      <Typography
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={styles.detail}
+      >
         {detail}
       </Typography>
       {children ? <View style={styles.extra}>{children}</View> : null}
@@ -38,6 +43,7 @@ export function ProfileHeader({
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingTop: spacing.lg },
-  name: { marginTop: spacing.md },
+  name: { alignSelf: 'stretch', marginTop: spacing.md },
+  detail: { alignSelf: 'stretch' },
   extra: { marginTop: spacing.sm },
 });
