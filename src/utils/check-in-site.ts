@@ -1,9 +1,8 @@
-import type { Coordinates } from '../services/views/views';
 import type { Site } from '../types/rows';
 import type { Shift } from '../types/schedules';
 import { sortBy } from './collections';
 import { HOUR_MS } from './dates';
-import { calculateDistanceMeters } from './distance';
+import { calculateDistanceMeters, type Coordinates } from './distance';
 
 const EARLY_ARRIVAL_MS = 2 * HOUR_MS;
 

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../services/views/views';
+import type { Coordinates } from './distance';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const URL_NUMBER = String.raw`(-?\d+\.\d+)`;

@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
-import type { LocationFix } from '../services/location/location';
-import type { Coordinates } from '../services/views/views';
-import type { Schemas } from '../types/rows';
+import type { Schemas, Site } from '../types/rows';
 
 const EARTH_RADIUS_M = 6_371_000;
 const MAX_TRUSTED_ACCURACY_M = 300;
 
+export type Coordinates = Pick<Site, 'lat' | 'lng'>;
 export type LocationFlag = Schemas['CheckInRow']['outFlags'][number];
 
 export interface FenceResult {
@@ -31,7 +30,7 @@ export function calculateDistanceMeters(
 
 /** A fix is on site exactly when the result has no flags. The server repeats this on arrival. */
 export function evaluateFence(
-  fix: LocationFix | null,
+  fix: Schemas['LocationFix'] | null,
   site: Coordinates & { radiusM: number },
 ): FenceResult {
   if (!fix) {
