@@ -10,6 +10,7 @@ import { useCheckInSummary } from '../hooks/useCheckInSummary';
 import { useNow } from '../hooks/useNow';
 import { useSyncSummary } from '../hooks/useSyncSummary';
 import { selectCurrentMember } from '../redux/selectors/identity';
+import { canRetry, selectQueueItems } from '../redux/selectors/sync';
 import { spacing } from '../themes/tokens';
 import { formatDay } from '../utils/dates';
 import { SubscriptionNotice } from './SubscriptionNotice';
@@ -20,6 +21,9 @@ export function TabHeader(): JSX.Element {
   const member = useStoreSelector(selectCurrentMember);
   const { isCheckedIn, subtitle, subtitleAction } = useCheckInSummary();
   const { label, tone, icon, isProminent } = useSyncSummary();
+  const hasRetry = useStoreSelector(state =>
+    selectQueueItems(state).some(canRetry),
+  );
   const openSyncDetails = () => navigation.navigate('Sync');
 
   return (
@@ -47,7 +51,9 @@ export function TabHeader(): JSX.Element {
             message={label}
             tone={tone}
             icon={icon}
-            actionLabel={tone === 'danger' ? t('common.retry') : undefined}
+            actionLabel={
+              tone === 'danger' && hasRetry ? t('common.retry') : undefined
+            }
             onPress={openSyncDetails}
           />
         )}

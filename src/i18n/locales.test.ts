@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { formatDay } from '../utils/dates';
 import { applyLanguage, i18n } from './i18n';
 import en from './locales/en';
-import es from './locales/es.json';
+import es from './locales/es';
 
 function flattenStrings(strings: object, prefix = ''): [string, string][] {
   return Object.entries(strings).flatMap(([name, value]) =>

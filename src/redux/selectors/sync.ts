@@ -9,6 +9,11 @@ export function getItemPhotos({ operation }: SyncQueueItem): Photo[] {
     : [];
 }
 
+/** Another reviewer's decision is final, so sending this one again cannot succeed. */
+export function canRetry({ lastError }: SyncQueueItem): boolean {
+  return lastError !== null && lastError !== 'already_reviewed';
+}
+
 export function selectQueueItems(state: RootState): SyncQueueItem[] {
   return state.queue.items;
 }

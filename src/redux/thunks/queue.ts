@@ -8,7 +8,7 @@ import type {
 import { toIsoString } from '../../utils/dates';
 import { createId } from '../../utils/ids';
 import { queueSaved, type QueueState } from '../reducers/queue';
-import { getItemPhotos } from '../selectors/sync';
+import { canRetry, getItemPhotos } from '../selectors/sync';
 import type { Thunk } from '../store';
 
 export interface EnqueueOptions {
@@ -98,7 +98,7 @@ export function releaseItem(itemId: string, input: OperationInput): Thunk {
 /** Restarts the retry schedule of the matching items that have an error. */
 export function retryItems(isMatch: (item: SyncQueueItem) => boolean): Thunk {
   return updateItems(
-    item => item.lastError !== null && isMatch(item),
+    item => canRetry(item) && isMatch(item),
     item =>
       Object.assign(item, {
         state: 'waiting',

@@ -14,7 +14,7 @@ import { Typography } from '../../components/text/Typography';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { getOperationDefinition } from '../../redux/operations/registry';
-import { getItemPhotos } from '../../redux/selectors/sync';
+import { canRetry, getItemPhotos } from '../../redux/selectors/sync';
 import { discardItem, retryItems } from '../../redux/thunks/queue';
 import type { SyncQueueItem } from '../../types/queue';
 import { formatDateTime } from '../../utils/dates';
@@ -81,7 +81,7 @@ export function QueueItemCard({ item }: QueueItemCardProps): JSX.Element {
         {message && <Typography variant="paragraph">{message}</Typography>}
         <Row gap="sm" justify="space-between" wrap>
           <Chip label={label} tone={tone} />
-          {item.lastError && (
+          {canRetry(item) && (
             <Button
               size="compact"
               label={t('common.retry')}
