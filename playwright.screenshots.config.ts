@@ -12,6 +12,7 @@ export default defineConfig(createBaseConfig('--seed'), {
     { name: 'light', use: { colorScheme: 'light' } },
     {
       name: 'small-es',
+      metadata: { fontScale: 1.3 },
       use: {
         colorScheme: 'dark',
         locale: 'es-US',

@@ -5,6 +5,7 @@ import type { DemoRole } from '../../dev/preview/demo-accounts';
 import type { LaunchOptions } from '../../dev/preview/launch-options';
 import { i18n } from '../../src/i18n/i18n';
 import { test as baseTest, expect } from './fixtures';
+import { buildFontScaleCss } from './font-scale';
 import { signInDemoMember } from './member';
 import type { Phone } from './phone';
 
@@ -80,15 +81,37 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Writes screenshots/<project>/<name>.png and checks the screen with axe. */
-export async function capture(page: Page, name: string): Promise<void> {
-  await waitUntilPhotosAreShown(page);
-  await page.screenshot({
-    path: `screenshots/${test.info().project.name}/${name}.png`,
+async function captureScaledText(
+  page: Page,
+  path: string,
+  fontScale: number,
+): Promise<void> {
+  const styleTag = await page.addStyleTag({
+    content: await buildFontScaleCss(page, fontScale),
   });
+  await waitUntilDomIsIdle(page);
+  await page.screenshot({ path });
+  await styleTag.evaluate((element: Element) => element.remove());
+}
+
+/**
+ * Writes screenshots/<project>/<name>.png and checks the screen with axe. A project with a
+ * `fontScale` in its metadata also writes screenshots/<project>-large-text/<name>.png.
+ */
+export async function capture(page: Page, name: string): Promise<void> {
+  const { project } = test.info();
+  await waitUntilPhotosAreShown(page);
+  await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
   expect
     .soft(await listSeriousViolations(page), `axe findings in ${name}`)
     .toEqual([]);
+  if (project.metadata.fontScale) {
+    await captureScaledText(
+      page,
+      `screenshots/${project.name}-large-text/${name}.png`,
+      project.metadata.fontScale,
+    );
+  }
 }
 
 export { expect };
