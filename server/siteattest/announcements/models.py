@@ -16,7 +16,7 @@ class Announcement(CompanyModel, kw_only=True):
         Index(None, "company_id", "sent_at", "id"),
     )
 
-    author_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
+    author_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"), index=True)
     title: Mapped[str]
     body: Mapped[str]
     # The server's time of arrival, so that one composed offline enters the feed at the top.
@@ -28,6 +28,7 @@ class AnnouncementRead(CompanyModel, kw_only=True):
 
     __tablename__ = "announcement_reads"
     __table_args__ = (
+        Index(None, "company_id"),
         Index(None, "member_id", "revision"),
         UniqueConstraint("announcement_id", "member_id"),
     )

@@ -17,6 +17,10 @@ class CheckIn(CompanyModel, kw_only=True):
         Index(None, "member_id", "in_at"),
         Index(None, "member_id", "out_at"),
         Index("ix_check_ins_open", "company_id", postgresql_where=text("out_at IS NULL")),
+        Index(
+            "ix_check_ins_flagged", "company_id", "in_at", postgresql_where=text("flags <> '{}'")
+        ),
+        Index(None, "confirmed_by_id", postgresql_where=text("confirmed_by_id IS NOT NULL")),
         CheckConstraint("out_at >= in_at", name="duration"),
         # Unlike a partial unique index it can be deferred, until a push has ordered its check-ins.
         ExcludeConstraint(
@@ -30,7 +34,7 @@ class CheckIn(CompanyModel, kw_only=True):
     )
 
     member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
     # The times that count for hours. `out_at` is null while the check-in is open.
     in_at: Mapped[datetime]
     out_at: Mapped[datetime | None] = mapped_column(default=None)
@@ -75,8 +79,8 @@ class ShiftAlert(CompanyModel, kw_only=True):
     )
 
     shift_id: Mapped[UUID] = mapped_column(build_foreign_key("shifts.id"), unique=True)
-    member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
+    member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"), index=True)
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
     starts_at: Mapped[datetime]
     # When any phone of the member last synced. Null when none is signed in.
     phone_synced_at: Mapped[datetime | None]

@@ -1,3 +1,5 @@
+from sqlalchemy import literal_column
+
 from siteattest.attendance.corrections import CorrectCheckIn, CreateManualEntry
 from siteattest.attendance.hours import IS_UNCONFIRMED
 from siteattest.attendance.models import CheckIn, ShiftAlert
@@ -9,13 +11,17 @@ from siteattest.sync.tables import Filter, SyncTable, WorkingSet
 
 # Unconfirmed hours stay on the phone until the following month's payroll is done.
 UNCONFIRMED_DAY_COUNT = 62
+# `IS_UNCONFIRMED` implies it. Stating it lets PostgreSQL use `ix_check_ins_flagged`.
+IS_FLAGGED = CheckIn.flags != literal_column("'{}'")
 
 
 def list_check_in_snapshot_filters(working_set: WorkingSet) -> list[Filter]:
     actor = working_set.actor
     filters: list[Filter] = [
         CheckIn.out_at.is_(None),
-        IS_UNCONFIRMED & working_set.build_range(CheckIn.in_at, UNCONFIRMED_DAY_COUNT, 1),
+        IS_UNCONFIRMED
+        & IS_FLAGGED
+        & working_set.build_range(CheckIn.in_at, UNCONFIRMED_DAY_COUNT, 1),
         (CheckIn.member_id == actor.member_id) & working_set.build_own_range(CheckIn.in_at),
     ]
     if actor.has_role("supervisor"):

@@ -14,6 +14,7 @@ class Member(CompanyModel, kw_only=True):
     __tablename__ = "members"
     __table_args__ = (
         Index(None, "company_id", "revision"),
+        Index(None, "user_id"),
         Index("uq_members_active_user", "user_id", unique=True, postgresql_where=text("active")),
     )
 

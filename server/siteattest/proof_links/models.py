@@ -13,8 +13,8 @@ class ProofLink(Base, kw_only=True):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default_factory=uuid4)
     company_id: Mapped[UUID] = mapped_column(build_foreign_key("companies.id"), index=True)
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
-    creator_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
+    creator_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"), index=True)
     token_hash: Mapped[str] = mapped_column(unique=True)
     # Both are inclusive, in the site's time zone.
     start_date: Mapped[date]

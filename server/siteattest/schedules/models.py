@@ -29,7 +29,7 @@ class Shift(EditableModel, kw_only=True):
         CheckConstraint("ends_at > starts_at", name="period"),
     )
 
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
     member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]

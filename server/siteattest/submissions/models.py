@@ -19,6 +19,7 @@ class Submission(CompanyModel, kw_only=True):
         Index(None, "company_id", "revision"),
         Index(None, "company_id", "captured_at", "id"),
         Index(None, "member_id", "received_at"),
+        Index(None, "reviewer_id", postgresql_where=text("reviewer_id IS NOT NULL")),
         Index("ix_submissions_pending", "company_id", postgresql_where=text("status = 'pending'")),
         Index(
             "ix_submissions_late",
@@ -37,7 +38,7 @@ class Submission(CompanyModel, kw_only=True):
     )
 
     task_id: Mapped[UUID] = mapped_column(build_foreign_key("tasks.id"), index=True)
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
     member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
     # The task as it was on arrival, so that a later edit does not rewrite the evidence.
     task_title: Mapped[str]

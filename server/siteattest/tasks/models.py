@@ -29,7 +29,7 @@ class Task(EditableModel, kw_only=True):
         CheckConstraint("photos_required BETWEEN 1 AND 5", name="photos_required"),
     )
 
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"))
+    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
     title: Mapped[str]
     instructions: Mapped[str]
     assignee_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))
