@@ -5,7 +5,18 @@ from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, DateTime, ForeignKey, MetaData, Text, Uuid
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    DateTime,
+    ForeignKey,
+    MetaData,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedAsDataclass, mapped_column
 
@@ -34,6 +45,15 @@ class Base(MappedAsDataclass, DeclarativeBase, kw_only=True, eq=False, repr=Fals
 def build_foreign_key(column: str, ondelete: str = "CASCADE") -> ForeignKey:
     """Deferred to commit, so that one flush can insert related rows in any order."""
     return ForeignKey(column, ondelete=ondelete, deferrable=True, initially="DEFERRED")
+
+
+def bind_ids(name: str) -> ColumnElement[Any]:
+    """A parameter that holds a list of ids, for `any_`.
+
+    The subquery hides the ids from PostgreSQL's planner, which therefore reuses the statement's
+    plan. Planning for the given ids would take longer than the lookups.
+    """
+    return cast(select(bindparam(name, type_=ARRAY(Uuid))).scalar_subquery(), ARRAY(Uuid))
 
 
 @dataclass

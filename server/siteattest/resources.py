@@ -7,7 +7,11 @@ import socketio
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 
+from siteattest.auth.actor import ActorLoader
 from siteattest.settings import Settings
+
+# Compiling a plan or starting parallel workers takes longer than our queries do.
+SESSION_SETTINGS = {"timezone": "UTC", "jit": "off", "max_parallel_workers_per_gather": "0"}
 
 
 class Resources:
@@ -17,10 +21,13 @@ class Resources:
             settings.asyncpg_url,
             pool_size=settings.database_pool_size,
             max_overflow=0,
+            # The most recently used connection has the statements prepared already.
+            pool_use_lifo=True,
             hide_parameters=True,
-            connect_args={"server_settings": {"timezone": "UTC", "jit": "off"}},
+            connect_args={"server_settings": SESSION_SETTINGS},
         )
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        self.actor_loader = ActorLoader(self.autocommit_engine)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.socket_manager = socketio.AsyncRedisManager(
             settings.redis_url, channel=f"{settings.redis_prefix}:socketio"

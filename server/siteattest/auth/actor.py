@@ -1,14 +1,28 @@
 """The authenticated member of a request, and the checks on their role and sites."""
 
+import asyncio
+from collections.abc import Sequence
 from datetime import datetime
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, literal_column, select, true
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    literal_column,
+    select,
+    true,
+    type_coerce,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession
 
 from siteattest.auth.models import AuthSession
 from siteattest.companies.models import Company
+from siteattest.database import bind_ids
 from siteattest.errors import ForbiddenError, NotFoundError, UnauthenticatedError
 from siteattest.members.models import Member, Role
 
@@ -46,7 +60,18 @@ class Actor(NamedTuple):
 
     def build_site_filter(self, site_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
         """Combine it with a filter on `company_id`."""
-        return true() if self.role == "owner" else site_id.in_(self.site_ids)
+        if self.role == "owner":
+            return true()
+        return site_id == any_(type_coerce(self.site_ids, ARRAY(Uuid)))
+
+
+def build_placeholder_actor(role: Role) -> Actor:
+    """Return an actor whose other fields are bind parameters, to build a query once per role.
+
+    Execute that query with a real actor's `_asdict()`. Building it costs more than running it.
+    """
+    parameters: dict[str, Any] = {name: bindparam(name) for name in Actor._fields}
+    return Actor(**parameters | {"role": role})
 
 
 # A restore from a dump changes the table's OID, and one from a base backup restarts PostgreSQL.
@@ -71,12 +96,44 @@ ACTOR_QUERY = (
     .select_from(AuthSession)
     .join(Member)
     .join(Company)
-    .where(AuthSession.id == bindparam("session_id"))
+    .where(AuthSession.id == any_(bind_ids("session_ids")))
 )
 
 
-async def load_actor(connection: AsyncConnection | AsyncSession, session_id: UUID) -> Actor:
-    row = (await connection.execute(ACTOR_QUERY, {"session_id": session_id})).first()
+def build_actor(row: Sequence[Any] | None) -> Actor:
     if row is None:
         raise UnauthenticatedError("The session has been revoked")
-    return Actor._make(row)
+    actor = Actor._make(row)
+    # Concurrent requests can share `row`, and a push extends this list.
+    return actor._replace(site_ids=list(actor.site_ids))
+
+
+async def load_actor(connection: AsyncConnection | AsyncSession, session_id: UUID) -> Actor:
+    result = await connection.execute(ACTOR_QUERY, {"session_ids": [session_id]})
+    return build_actor(result.first())
+
+
+class ActorLoader:
+    """Loads the actors of requests that arrive together in one query.
+
+    It caches nothing: a request's query starts after the request has arrived.
+    """
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self._engine = engine
+        self._waiting_ids: list[UUID] = []
+        self._next_query: asyncio.Task[dict[UUID, Sequence[Any]]] | None = None
+
+    async def load_actor(self, session_id: UUID) -> Actor:
+        self._waiting_ids.append(session_id)
+        if self._next_query is None:
+            self._next_query = asyncio.create_task(self._load_waiting_rows())
+        # The shield keeps one cancelled request from cancelling the others' query.
+        rows_by_session_id = await asyncio.shield(self._next_query)
+        return build_actor(rows_by_session_id.get(session_id))
+
+    async def _load_waiting_rows(self) -> dict[UUID, Sequence[Any]]:
+        session_ids, self._waiting_ids, self._next_query = self._waiting_ids, [], None
+        async with self._engine.connect() as connection:
+            rows = await connection.execute(ACTOR_QUERY, {"session_ids": session_ids})
+        return {row[0]: row for row in rows}

@@ -1,36 +1,41 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import Depends, Request
+from fastapi.security import HTTPBearer
 
 from siteattest.auth.access import require_active_member, require_subscription
-from siteattest.auth.actor import Actor, load_actor
+from siteattest.auth.actor import Actor
 from siteattest.auth.tokens import decode_access_token
 from siteattest.errors import UnauthenticatedError
-from siteattest.resources import CurrentResources
+from siteattest.resources import CurrentResources, get_resources
 from siteattest.sync.write import MemberWrite, open_member_write
 
-Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+class BearerAuthentication(HTTPBearer):
+    """It has no sub-dependencies, because FastAPI resolves those again at each use."""
+
+    def __init__(self, *, allows_deactivated: bool) -> None:
+        super().__init__(scheme_name="HTTPBearer", auto_error=False)
+        self.allows_deactivated = allows_deactivated
+
+    async def __call__(self, request: Request) -> Actor:  # type: ignore[override]
+        credentials = await super().__call__(request)
+        if credentials is None:
+            raise UnauthenticatedError("The Authorization header must hold a bearer token")
+        resources = await get_resources(request)
+        session_id = decode_access_token(credentials.credentials, resources.settings)
+        actor = await resources.actor_loader.load_actor(session_id)
+        if not self.allows_deactivated:
+            require_active_member(actor)
+        return actor
 
 
-async def authenticate_session(credentials: Credentials, resources: CurrentResources) -> Actor:
-    if credentials is None:
-        raise UnauthenticatedError("The Authorization header must hold a bearer token")
-    session_id = decode_access_token(credentials.credentials, resources.settings)
-    async with resources.autocommit_engine.connect() as connection:
-        return await load_actor(connection, session_id)
-
+authenticate_session = BearerAuthentication(allows_deactivated=True)
+authenticate_active_member = BearerAuthentication(allows_deactivated=False)
 
 # May be a deactivated member. Only routes that accept recorded work use it.
 SessionActor = Annotated[Actor, Depends(authenticate_session)]
-
-
-async def authenticate_active_member(actor: SessionActor) -> Actor:
-    require_active_member(actor)
-    return actor
-
-
 CurrentActor = Annotated[Actor, Depends(authenticate_active_member)]
 
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import lru_cache
 from hashlib import sha256
 from uuid import UUID
 
@@ -23,18 +24,25 @@ def encode_access_token(session_id: UUID, settings: Settings) -> str:
     return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
 
-def decode_access_token(token: str, settings: Settings) -> UUID:
-    """Return the id of the token's session."""
+@lru_cache(maxsize=4096)
+def verify_access_token(token: str, secret_key: str) -> tuple[UUID, float]:
+    """Return the session id and the expiry timestamp. A phone sends one token many times."""
     try:
-        payload = jwt.decode(
-            token,
-            load_signing_key(settings),
-            [ALGORITHM],
-            options={"require": ["sub", "exp"]},
-        )
+        key = jwt.Key.load(secret_key, ALGORITHM)
+        payload = jwt.decode(token, key, [ALGORITHM], options={"require": ["sub", "exp"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("The access token is invalid or expired") from error
-    return UUID(payload["sub"])
+    return UUID(payload["sub"]), payload["exp"]
+
+
+def decode_access_token(token: str, settings: Settings) -> UUID:
+    """Return the id of the token's session."""
+    session_id, expiry_timestamp = verify_access_token(
+        token, settings.secret_key.get_secret_value()
+    )
+    if get_now().timestamp() >= expiry_timestamp:
+        raise UnauthenticatedError("The access token is expired")
+    return session_id
 
 
 def hash_token(token: str) -> str:

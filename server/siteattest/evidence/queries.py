@@ -34,6 +34,7 @@ from siteattest.sync.tables import Filter
 # The `captured_at` and `id` of a submission.
 SortKey = tuple[datetime, UUID]
 
+PAGING_FIELDS = {"cursor", "limit"}
 NEWEST_FIRST = (Submission.captured_at.desc(), Submission.id.desc())
 
 
@@ -97,6 +98,10 @@ def select_history_page(
 ) -> Select[Any]:
     """Select up to `limit + 1` entries. The extra one shows that another page follows."""
     conditions = list_range_conditions(filters, before)
+    if actor.role == "owner" and not filters.model_dump(exclude_none=True, exclude=PAGING_FIELDS):
+        # The whole company's history is one range of the index on `company_id` and the sort key.
+        return select_entries(actor).where(*conditions).limit(filters.limit + 1)
+
     is_own = Submission.member_id == actor.member_id
     is_selected = Site.company_id == actor.company_id
     if filters.site_id:

@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Response
+from fastapi import APIRouter, BackgroundTasks, Form, Response
 from fastapi.concurrency import run_in_threadpool
 
 from siteattest.auth.dependencies import CurrentActor, SessionActor
@@ -23,8 +23,9 @@ async def upload_photo(
     upload: Annotated[PhotoUpload, Form(media_type="multipart/form-data")],
     actor: SessionActor,
     resources: CurrentResources,
+    background_tasks: BackgroundTasks,
 ) -> PhotoReceipt:
-    await receive_photo(resources, actor, upload)
+    await receive_photo(resources, actor, upload, background_tasks)
     return PhotoReceipt(id=upload.id, remote_url=f"/photos/{upload.id}", sha256=upload.sha256)
 
 

@@ -1,8 +1,9 @@
 from hashlib import sha256
 from uuid import UUID
 
+from fastapi import BackgroundTasks
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from siteattest.auth.access import require_active_member, require_subscription
@@ -17,6 +18,10 @@ from siteattest.submissions.models import Submission
 from siteattest.submissions.scope import build_submission_scope
 from siteattest.submissions.service import complete_submission
 from siteattest.sync.write import MemberWrite, open_member_write
+
+PHOTOS_QUERY = select(Photo.id, Photo.submission_id, Photo.sha256).where(
+    (Photo.submission_id == bindparam("submission_id")) | (Photo.id == bindparam("photo_id"))
+)
 
 
 class ChecksumMismatchError(DomainError):
@@ -46,8 +51,8 @@ def store_file(storage: PhotoStorage, upload: PhotoUpload) -> None:
 
 async def record_photo(write: MemberWrite, upload: PhotoUpload) -> None:
     submission = await get_upload_target(write.session, write.actor, upload)
-    query = select(Photo).where((Photo.submission_id == submission.id) | (Photo.id == upload.id))
-    stored_photos = {photo.id: photo for photo in await write.session.scalars(query)}
+    parameters = {"submission_id": submission.id, "photo_id": upload.id}
+    stored_photos = {row.id: row for row in await write.session.execute(PHOTOS_QUERY, parameters)}
     if existing := stored_photos.get(upload.id):
         if (existing.submission_id, existing.sha256) != (submission.id, upload.sha256):
             raise IdConflictError(f"Photo {upload.id} already exists with other content")
@@ -66,13 +71,15 @@ async def record_photo(write: MemberWrite, upload: PhotoUpload) -> None:
         await complete_submission(write, submission)
 
 
-async def receive_photo(resources: Resources, actor: Actor, upload: PhotoUpload) -> None:
+async def receive_photo(
+    resources: Resources, actor: Actor, upload: PhotoUpload, background_tasks: BackgroundTasks
+) -> None:
     """Authorize, store the file, then record it, so that the company's lock covers no file I/O."""
     async with resources.create_session(bind=resources.autocommit_engine) as session:
         await get_upload_target(session, actor, upload)
     storage = PhotoStorage(resources.settings.photo_directory, actor.company_id)
     await run_in_threadpool(store_file, storage, upload)
-    async with open_member_write(resources, actor) as write:
+    async with open_member_write(resources, actor, background_tasks) as write:
         await record_photo(write, upload)
 
 

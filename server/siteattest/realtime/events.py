@@ -6,10 +6,10 @@ from dataclasses import dataclass, field
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, false, or_, select, true
+from sqlalchemy import Boolean, any_, bindparam, func, or_, select
 
 from siteattest.auth.models import AuthSession
-from siteattest.database import Audience
+from siteattest.database import Audience, bind_ids
 from siteattest.members.models import Member
 from siteattest.resources import Resources
 
@@ -18,6 +18,22 @@ PUBLISH_TIMEOUT_SECONDS = 1
 EventName = Literal[
     "submission:new", "submission:reviewed", "announcement:new", "checkin:flag", "sync:changed"
 ]
+
+# Recipients are resolved per event, so a role change or a sign-out applies to open sockets.
+RECIPIENTS_QUERY = (
+    select(AuthSession.id)
+    .join(Member)
+    .where(
+        Member.company_id == bindparam("company_id"),
+        Member.active | (Member.revision == bindparam("last_hint_revision")),
+        or_(
+            bindparam("is_whole_company", type_=Boolean),
+            Member.id == any_(bind_ids("member_ids")),
+            (Member.role == "owner") & (func.cardinality(bind_ids("site_ids")) > 0),
+            (Member.role != "staff") & Member.site_ids.overlap(bind_ids("site_ids")),
+        ),
+    )
+)
 
 logger = logging.getLogger(__name__)
 
@@ -32,32 +48,19 @@ def get_room_name(company_id: UUID, session_id: UUID) -> str:
     return f"company:{company_id}:session:{session_id}"
 
 
-def build_audience_filter(audience: Audience) -> ColumnElement[bool]:
-    if audience.is_whole_company:
-        return true()
-    is_site_reviewer = (Member.role == "owner") | (
-        (Member.role != "staff") & Member.site_ids.overlap(list(audience.reviewer_site_ids))
-    )
-    return or_(
-        Member.id.in_(audience.member_ids),
-        is_site_reviewer if audience.reviewer_site_ids else false(),
-    )
-
-
 async def emit_event(
     resources: Resources, company_id: UUID, revision: int, name: EventName, event: Event
 ) -> None:
-    # Recipients are resolved per event, so a role change or a sign-out applies to open sockets.
-    # A member whom this revision deactivated gets one last hint, whose pull tells their phone.
-    is_last_hint = (Member.revision == revision) if name == "sync:changed" else false()
-    query = (
-        select(AuthSession.id)
-        .join(Member)
-        .where(Member.company_id == company_id, Member.active | is_last_hint)
-        .where(build_audience_filter(event.audience))
-    )
+    parameters = {
+        "company_id": company_id,
+        # A member whom this revision deactivated gets one last hint, whose pull tells their phone.
+        "last_hint_revision": revision if name == "sync:changed" else None,
+        "is_whole_company": event.audience.is_whole_company,
+        "member_ids": list(event.audience.member_ids),
+        "site_ids": list(event.audience.reviewer_site_ids),
+    }
     async with resources.autocommit_engine.connect() as connection:
-        session_ids = (await connection.scalars(query)).all()
+        session_ids = (await connection.scalars(RECIPIENTS_QUERY, parameters)).all()
     rooms = [get_room_name(company_id, session_id) for session_id in session_ids]
     if rooms:
         payload = {"ids": [str(row_id) for row_id in event.ids]}

@@ -1,7 +1,6 @@
 import socketio
 
 from siteattest.auth.access import require_active_member
-from siteattest.auth.actor import load_actor
 from siteattest.auth.tokens import decode_access_token
 from siteattest.errors import DomainError
 from siteattest.realtime.events import get_room_name
@@ -13,8 +12,7 @@ def register_socket_handlers(resources: Resources) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         try:
             session_id = decode_access_token(str(token), resources.settings)
-            async with resources.autocommit_engine.connect() as connection:
-                actor = await load_actor(connection, session_id)
+            actor = await resources.actor_loader.load_actor(session_id)
             require_active_member(actor)
         except DomainError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error

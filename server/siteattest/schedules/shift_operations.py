@@ -1,8 +1,6 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select
-
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
 from siteattest.schedules.models import Shift
@@ -15,8 +13,8 @@ from siteattest.sync.batch import Batch, Reference, RowFilter
 from siteattest.sync.operation import Operation
 from siteattest.tasks.models import Task
 from siteattest.tasks.service import (
+    UNFINISHED_STATUSES,
     AssigneeUnavailableError,
-    build_unfinished_filter,
     get_managed_row,
     require_assignable,
 )
@@ -31,6 +29,11 @@ def get_editable_shift(batch: Batch, shift_id: UUID) -> Shift:
     if shift.deleted:
         raise ShiftDeletedError(f"shift_id {shift.id} is deleted")
     return shift
+
+
+def build_shift_task_filter(shift: Shift) -> RowFilter:
+    is_due = Task.due_at.between(shift.starts_at, shift.ends_at)
+    return Task, (Task.site_id == shift.site_id) & is_due
 
 
 class CreateShift(Operation):
@@ -91,11 +94,14 @@ class CoverShift(Operation):
         return [(Shift, self.entity_id), (Member, self.payload.member_id)]
 
     def list_row_filters(self, batch: Batch) -> list[RowFilter]:
-        return [ALL_MEMBERS]
+        shift = batch.find_row(Shift, self.entity_id)
+        return [ALL_MEMBERS, *([build_shift_task_filter(shift)] if shift else [])]
 
     async def apply(self, batch: Batch) -> None:
         write = batch.write
         shift = get_editable_shift(batch, self.entity_id)
+        if batch.has_changed(shift):
+            await batch.load_matching_rows([build_shift_task_filter(shift)])
         member = batch.get_row(Member, self.payload.member_id)
         if not member.active:
             raise AssigneeUnavailableError(f"member_id {member.id} is deactivated")
@@ -109,12 +115,12 @@ class CoverShift(Operation):
             return
         if not member.has_site(shift.site_id):
             member.set_site_ids({*member.site_ids, shift.site_id})
-        # Not preloaded: an earlier operation of the batch may have created or moved the shift.
-        query = select(Task).where(
-            Task.assignee_id == absent_member_id,
-            Task.site_id == shift.site_id,
-            Task.due_at.between(shift.starts_at, shift.ends_at),
-            build_unfinished_filter(),
-        )
-        for task in await write.session.scalars(query):
-            await merge_schedule_fields(write, task, {"assignee_id": member.id}, self.updated_at)
+        for task in batch.list_rows(Task):
+            is_in_shift = (
+                task.site_id == shift.site_id and shift.starts_at <= task.due_at <= shift.ends_at
+            )
+            is_unfinished = task.status in UNFINISHED_STATUSES and not task.deleted
+            if task.assignee_id == absent_member_id and is_in_shift and is_unfinished:
+                await merge_schedule_fields(
+                    write, task, {"assignee_id": member.id}, self.updated_at
+                )

@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -8,6 +8,20 @@ from siteattest.sites.models import Site
 from siteattest.submissions.models import Submission
 from siteattest.submissions.schemas import SubmissionFlag
 from siteattest.tasks.models import Task
+
+DUPLICATE = aliased(Photo)
+REUSED_PHOTO_QUERY = select(
+    select(DUPLICATE.id)
+    .select_from(Photo)
+    .join(DUPLICATE, (DUPLICATE.sha256 == Photo.sha256) & (DUPLICATE.id != Photo.id))
+    .join(Submission, Submission.id == DUPLICATE.submission_id)
+    .where(
+        Photo.submission_id == bindparam("submission_id"),
+        DUPLICATE.company_id == bindparam("company_id"),
+        Submission.is_complete,
+    )
+    .exists()
+)
 
 
 def list_change_flags(
@@ -30,16 +44,5 @@ async def has_reused_photo(session: AsyncSession, submission: Submission) -> boo
 
     `submission` must be complete already, so that a file used twice within it counts.
     """
-    duplicate = aliased(Photo)
-    duplicates = (
-        select(duplicate.id)
-        .select_from(Photo)
-        .join(duplicate, (duplicate.sha256 == Photo.sha256) & (duplicate.id != Photo.id))
-        .join(Submission, Submission.id == duplicate.submission_id)
-        .where(
-            Photo.submission_id == submission.id,
-            duplicate.company_id == submission.company_id,
-            Submission.is_complete,
-        )
-    )
-    return bool(await session.scalar(select(duplicates.exists())))
+    parameters = {"submission_id": submission.id, "company_id": submission.company_id}
+    return bool(await session.scalar(REUSED_PHOTO_QUERY, parameters))

@@ -3,13 +3,13 @@
 from collections import defaultdict
 from collections.abc import Awaitable, Callable, Iterable
 from datetime import timedelta
+from functools import cache
 from typing import TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, Select, any_, insert, inspect, or_, select
 
-from siteattest.database import CompanyModel
+from siteattest.database import CompanyModel, bind_ids
 from siteattest.errors import IdConflictError, NotFoundError
 from siteattest.sync.write import MemberWrite
 
@@ -19,6 +19,11 @@ RowFilter = tuple[type[CompanyModel], ColumnElement[bool]]
 DeferredStep = Callable[[MemberWrite, set[UUID]], Awaitable[None]]
 
 
+@cache
+def select_by_ids(model: type[CompanyModel]) -> Select[CompanyModel]:
+    return select(model).where(model.id == any_(bind_ids("ids")))
+
+
 class Batch:
     def __init__(self, write: MemberWrite, clock_offset: timedelta) -> None:
         self.write = write
@@ -26,6 +31,7 @@ class Batch:
         # The phone's clock minus the server's, when the batch was sent.
         self.clock_offset = clock_offset
         self._rows: dict[Reference, CompanyModel | None] = {}
+        self._new_rows: dict[type[CompanyModel], list[CompanyModel]] = defaultdict(list)
         self._deferred_ids: dict[DeferredStep, set[UUID]] = defaultdict(set)
 
     async def load_rows(self, references: Iterable[Reference]) -> None:
@@ -35,8 +41,7 @@ class Batch:
                 self._rows[model, row_id] = None
                 ids_by_model[model].append(row_id)
         for model, row_ids in ids_by_model.items():
-            query = select(model).where(model.id == any_(literal(row_ids, ARRAY(Uuid))))
-            for row in await self.write.session.scalars(query):
+            for row in await self.write.session.scalars(select_by_ids(model), {"ids": row_ids}):
                 self._rows[model, row.id] = row
 
     async def load_matching_rows(self, row_filters: Iterable[RowFilter]) -> None:
@@ -65,10 +70,25 @@ class Batch:
         return row
 
     def add_row(self, row: CompanyModel) -> None:
+        """Later operations find `row` through this batch. Only deferred steps can query it."""
         if self._rows[type(row), row.id] is not None:
             raise IdConflictError(f"{type(row).__name__} {row.id} already exists")
         self._rows[type(row), row.id] = row
-        self.write.session.add(row)
+        self._new_rows[type(row)].append(row)
+
+    def has_changed(self, row: CompanyModel) -> bool:
+        """Return whether an earlier operation of this batch added or edited `row`."""
+        return inspect(row).modified or row.revision == self.write.revision
+
+    async def insert_new_rows(self) -> None:
+        """Bypasses the session's unit of work, which would cost more than the inserts."""
+        for model, rows in self._new_rows.items():
+            for row in rows:
+                self.write.stamp_row(row)
+            table = inspect(model).local_table
+            names = table.columns.keys()
+            values = [{name: getattr(row, name) for name in names} for row in rows]
+            await self.write.session.execute(insert(table), values)
 
     def defer_step(self, step: DeferredStep, row_id: UUID) -> None:
         """Run `step` once after the last operation, with every id passed for it."""

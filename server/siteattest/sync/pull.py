@@ -1,18 +1,21 @@
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date, timedelta
+from functools import lru_cache
 from itertools import dropwhile
 
-from sqlalchemy import update
+from sqlalchemy import Select, Text, bindparam, cast, func, select, union_all, update
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from siteattest.auth.actor import Actor
+from siteattest.auth.actor import Actor, build_placeholder_actor
 from siteattest.auth.models import AuthSession
 from siteattest.clock import get_now
+from siteattest.members.models import Role
 from siteattest.resources import Resources
 from siteattest.sync.cursor import Cursor, Position
 from siteattest.sync.registry import TABLES
-from siteattest.sync.rows import select_rows_json
-from siteattest.sync.tables import Filter, SyncTable, WorkingSet
+from siteattest.sync.rows import aggregate_json
+from siteattest.sync.tables import SyncTable, WorkingSet
 
 PAGE_SIZE = 5000
 SYNC_TIME_RESOLUTION = timedelta(minutes=1)
@@ -26,27 +29,49 @@ class Page:
     starts_snapshot: bool = False
 
 
-def list_page_filters(table: SyncTable, cursor: Cursor, working_set: WorkingSet) -> list[Filter]:
-    if cursor.revision is None:
-        filters: list[Filter] = [table.model.id.in_(table.select_snapshot_ids(working_set))]
+@lru_cache(maxsize=256)
+def build_page_query(
+    table: SyncTable, role: Role, snapshot_date: date | None, is_resumed: bool
+) -> Select[str, int, str]:
+    """Select the rows as JSON, their count and their last id. Without a date, of a delta."""
+    actor = build_placeholder_actor(role)
+    if snapshot_date:
+        conditions = table.list_snapshot_conditions(WorkingSet(actor, snapshot_date))
     else:
-        filters = [table.build_scope(working_set.actor), table.model.revision > cursor.revision]
-    if cursor.position and cursor.position.table_name == table.name:
-        filters.append(table.model.id > cursor.position.last_id)
-    return filters
+        conditions = [table.build_scope(actor) & (table.model.revision > bindparam("revision"))]
+    query = select(*table.columns)
+    if is_resumed:
+        query = query.where(table.model.id > bindparam("last_id"))
+    rows = union_all(*map(query.where, conditions)).subquery()
+    page = (
+        select(rows)
+        .ext(distinct_on(rows.c.id))
+        .order_by(rows.c.id)
+        .limit(bindparam("row_limit"))
+        .subquery()
+    )
+    return select(aggregate_json(page), func.count(), func.max(cast(page.c.id, Text).collate("C")))
 
 
-async def read_page(connection: AsyncConnection, cursor: Cursor, working_set: WorkingSet) -> Page:
+async def read_page(
+    connection: AsyncConnection, cursor: Cursor, actor: Actor, utc_date: date
+) -> Page:
     """Read the tables in order. A row that changes meanwhile is sent again by the next pull."""
     position = cursor.position
-    target_revision = position.target_revision if position else working_set.actor.head_revision
+    target_revision = position.target_revision if position else actor.head_revision
+    snapshot_date = utc_date if cursor.revision is None else None
+    parameters = actor._asdict() | {
+        "revision": cursor.revision,
+        "last_id": position and position.last_id,
+    }
     json_by_table: dict[str, str] = {}
     next_cursor = Cursor(scope_key=cursor.scope_key, revision=target_revision)
     remaining_count = PAGE_SIZE
     for table in dropwhile(lambda table: position and table.name != position.table_name, TABLES):
-        filters = list_page_filters(table, cursor, working_set)
-        query = select_rows_json(table, *filters, limit=remaining_count)
-        rows_json, row_count, last_id = (await connection.execute(query)).one()
+        is_resumed = position is not None and position.table_name == table.name
+        query = build_page_query(table, actor.role, snapshot_date, is_resumed)
+        result = await connection.execute(query, parameters | {"row_limit": remaining_count})
+        rows_json, row_count, last_id = result.one()
         if rows_json:
             json_by_table[table.name] = rows_json
         remaining_count -= row_count
@@ -75,4 +100,4 @@ async def pull_page(resources: Resources, actor: Actor, since: str) -> Page:
     if cursor.revision == actor.head_revision:
         return Page({}, cursor)
     async with resources.autocommit_engine.connect() as connection:
-        return await read_page(connection, cursor, WorkingSet(actor, utc_date))
+        return await read_page(connection, cursor, actor, utc_date)

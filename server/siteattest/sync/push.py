@@ -1,35 +1,43 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, func, insert, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Select, Uuid, any_, bindparam, func, insert, select
 
+from siteattest.auth.actor import build_placeholder_actor
+from siteattest.database import bind_ids
 from siteattest.errors import DomainError, ErrorBody, InvalidInputError
+from siteattest.members.models import Role
 from siteattest.sync.batch import Batch
 from siteattest.sync.models import AppliedOperation
 from siteattest.sync.operation import Operation
 from siteattest.sync.registry import TABLES
-from siteattest.sync.rows import read_visible_rows
+from siteattest.sync.rows import select_rows_json
 from siteattest.sync.schemas import InvalidOperation, ItemResult, PushRequest
+from siteattest.sync.tables import SyncTable
 from siteattest.sync.write import MemberWrite
 
 Item = Operation | InvalidOperation
 
+APPLIED_IDS_QUERY = select(AppliedOperation.operation_id).where(
+    AppliedOperation.member_id == bindparam("actor_id"),
+    AppliedOperation.operation_id == any_(bind_ids("item_ids")),
+)
+SAVE_APPLIED_IDS_QUERY = insert(AppliedOperation).from_select(
+    ["member_id", "operation_id"],
+    select(bindparam("actor_id", type_=Uuid), func.unnest(bind_ids("item_ids"))),
+)
+
 
 async def find_applied_ids(write: MemberWrite, items: list[Item]) -> set[UUID]:
-    query = select(AppliedOperation.operation_id).where(
-        AppliedOperation.member_id == write.actor.member_id,
-        AppliedOperation.operation_id == any_(literal([item.id for item in items], ARRAY(Uuid))),
-    )
-    return set(await write.session.scalars(query))
+    parameters = {"actor_id": write.actor.member_id, "item_ids": [item.id for item in items]}
+    return set(await write.session.scalars(APPLIED_IDS_QUERY, parameters))
 
 
-async def save_applied_ids(write: MemberWrite, operation_ids: set[UUID]) -> None:
-    rows = select(
-        literal(write.actor.member_id), func.unnest(literal(list(operation_ids), ARRAY(Uuid)))
-    )
-    await write.session.execute(
-        insert(AppliedOperation).from_select(["member_id", "operation_id"], rows)
-    )
+async def save_applied_ids(write: MemberWrite, item_ids: set[UUID]) -> None:
+    # On the session, an insert with parameters would be taken for a bulk insert of one row.
+    connection = await write.session.connection()
+    parameters = {"actor_id": write.actor.member_id, "item_ids": list(item_ids)}
+    await connection.execute(SAVE_APPLIED_IDS_QUERY, parameters)
 
 
 def depends_on(item: Item, earlier_item: Item) -> bool:
@@ -80,9 +88,17 @@ async def apply_items(write: MemberWrite, request: PushRequest) -> list[ItemResu
             unapplied_items.append(item)
         results.append(result)
 
+    await batch.insert_new_rows()
     await batch.run_deferred_steps()
     await save_applied_ids(write, applied_ids - previous_ids)
     return results
+
+
+@cache
+def build_pushed_rows_query(table: SyncTable, role: Role) -> Select[str]:
+    model = table.model
+    is_pushed = (model.revision == bindparam("revision")) | (model.id == any_(bind_ids("ids")))
+    return select_rows_json(table, table.build_scope(build_placeholder_actor(role)), is_pushed)
 
 
 async def read_pushed_rows(write: MemberWrite, items: list[Item]) -> dict[str, str]:
@@ -91,10 +107,13 @@ async def read_pushed_rows(write: MemberWrite, items: list[Item]) -> dict[str, s
         return {}
     await write.session.flush()
     entity_models = {item.list_references()[0][0] for item in items if isinstance(item, Operation)}
-    entity_ids = literal([item.entity_id for item in items], ARRAY(Uuid))
-    filters_by_table = {
-        table: (table.model.revision == write.revision) | (table.model.id == any_(entity_ids))
-        for table in TABLES
-        if table.model in entity_models or table.model in write.changed_models
+    parameters = write.actor._asdict() | {
+        "revision": write.revision,
+        "ids": [item.entity_id for item in items],
     }
-    return await read_visible_rows(write.session, write.actor, filters_by_table)
+    json_by_table: dict[str, str] = {}
+    for table in TABLES:
+        if table.model in entity_models or table.model in write.changed_models:
+            query = build_pushed_rows_query(table, write.actor.role)
+            json_by_table[table.name] = await write.session.scalar(query, parameters) or "[]"
+    return json_by_table

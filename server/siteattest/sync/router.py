@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Query, Response
 
 from siteattest.auth.dependencies import CurrentActor, SessionActor
 from siteattest.resources import CurrentResources
@@ -16,9 +16,12 @@ router = APIRouter(tags=["sync"])
 
 @upload_router.post("/sync/push", response_model=PushResponse)
 async def push_items(
-    body: PushRequest, actor: SessionActor, resources: CurrentResources
+    body: PushRequest,
+    actor: SessionActor,
+    resources: CurrentResources,
+    background_tasks: BackgroundTasks,
 ) -> Response:
-    async with open_member_write(resources, actor) as write:
+    async with open_member_write(resources, actor, background_tasks) as write:
         results = await apply_items(write, body)
         json_by_table = await read_pushed_rows(write, body.items)
     return build_changes_response(json_by_table, results=results)

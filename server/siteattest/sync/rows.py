@@ -4,26 +4,20 @@ from collections.abc import Mapping
 
 from fastapi import Response
 from pydantic_core import to_json
-from sqlalchemy import Select, Text, cast, func, select
+from sqlalchemy import ColumnElement, Select, Subquery, Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from siteattest.auth.actor import Actor
 from siteattest.sync.tables import Filter, SyncTable
 
 
-def select_rows_json(
-    table: SyncTable, *filters: Filter, limit: int | None = None
-) -> Select[str, int, str]:
-    """Select a JSON array of the matching rows, or NULL, then their count and their last id."""
-    query = select(*table.columns).where(*filters)
-    if limit is not None:
-        query = query.order_by(table.model.id).limit(limit)
-    rows = query.subquery()
-    return select(
-        cast(func.json_agg(rows.table_valued()), Text),
-        func.count(),
-        func.max(cast(rows.c.id, Text).collate("C")),
-    )
+def aggregate_json(rows: Subquery) -> ColumnElement[str]:
+    return cast(func.json_agg(rows.table_valued()), Text)
+
+
+def select_rows_json(table: SyncTable, *filters: Filter) -> Select[str]:
+    """Select a JSON array of the matching rows, or NULL."""
+    return select(aggregate_json(select(*table.columns).where(*filters).subquery()))
 
 
 async def read_visible_rows(

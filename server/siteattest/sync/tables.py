@@ -56,10 +56,14 @@ class SyncTable:
         field_names = self.row_schema.model_fields
         return [getattr(self.model, name).label(to_camel(name)) for name in field_names]
 
-    def select_snapshot_ids(self, working_set: WorkingSet) -> Select[Any]:
-        query = select(self.model.id).where(self.build_scope(working_set.actor)).correlate(None)
+    def list_snapshot_conditions(self, working_set: WorkingSet) -> list[Filter]:
+        """Query them as a union, in which each uses its own index. One OR condition would not."""
+        scope = self.build_scope(working_set.actor)
         if self.list_snapshot_filters is None:
-            return query
-        # A union lets each filter use its own index, which one OR condition would not.
-        filters = self.list_snapshot_filters(working_set)
-        return select(union_all(*(query.where(condition) for condition in filters)).subquery())
+            return [scope]
+        return [scope & condition for condition in self.list_snapshot_filters(working_set)]
+
+    def select_snapshot_ids(self, working_set: WorkingSet) -> Select[Any]:
+        query = select(self.model.id).correlate(None)
+        conditions = self.list_snapshot_conditions(working_set)
+        return select(union_all(*map(query.where, conditions)).subquery())

@@ -1,14 +1,17 @@
 """The transaction in which a company's synced rows change."""
 
+from collections import defaultdict
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, event, update
+from fastapi import BackgroundTasks
+from sqlalchemy import bindparam, event, inspect, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import flag_modified
 
 from siteattest.auth.actor import Actor, load_actor
 from siteattest.clock import get_now
@@ -38,11 +41,11 @@ class CompanyWrite:
     revision: int
     now: datetime = field(default_factory=get_now)
     changed_models: set[type[SyncedModel]] = field(default_factory=set)
-    events: dict[EventName, Event] = field(default_factory=dict)
+    events: dict[EventName, Event] = field(default_factory=lambda: defaultdict(Event))
 
     def queue_event(self, name: EventName, audience: Audience, row_id: UUID | None = None) -> None:
         """Emit `name` after commit."""
-        queued_event = self.events.setdefault(name, Event())
+        queued_event = self.events[name]
         queued_event.audience.extend(audience)
         if row_id is not None:
             queued_event.ids.append(row_id)
@@ -52,10 +55,25 @@ class CompanyWrite:
         self.changed_models.add(model)
         self.queue_event("sync:changed", audience)
 
+    def stamp_row(self, row: SyncedModel) -> None:
+        row.revision = self.revision
+        self.record_change(type(row), row.get_audience())
+
 
 @dataclass(kw_only=True)
 class MemberWrite(CompanyWrite):
     actor: Actor
+
+
+def align_changed_columns(rows: list[SyncedModel]) -> None:
+    """A flush batches only those updates of a table that set the same columns."""
+    names_by_model: dict[type[SyncedModel], set[str]] = defaultdict(set)
+    for row in rows:
+        state = inspect(row)
+        names_by_model[type(row)] |= set(state.mapper.attrs.keys()) - state.unmodified
+    for row in rows:
+        for name in names_by_model[type(row)] & vars(row).keys():
+            flag_modified(row, name)
 
 
 @event.listens_for(Session, "before_flush")
@@ -68,13 +86,18 @@ def stamp_revisions(session: Session, *_flush_arguments: object) -> None:
         return
     for row in (*session.new, *edited_rows):
         if isinstance(row, SyncedModel):
-            row.revision = write.revision
-            write.record_change(type(row), row.get_audience())
+            write.stamp_row(row)
+    align_changed_columns(edited_rows)
 
 
 @asynccontextmanager
-async def open_company_write(resources: Resources, company_id: UUID) -> AsyncIterator[CompanyWrite]:
-    """Holds the company's lock: keep hashing, image work and file I/O outside it."""
+async def open_company_write(
+    resources: Resources, company_id: UUID, background_tasks: BackgroundTasks | None = None
+) -> AsyncIterator[CompanyWrite]:
+    """Holds the company's lock: keep hashing, image work and file I/O outside it.
+
+    With `background_tasks`, the events are published after the response instead of before it.
+    """
     async with resources.create_session.begin() as session:
         revision = await session.scalar(NEXT_REVISION_QUERY, {"company_id": company_id})
         if revision is None:
@@ -84,12 +107,17 @@ async def open_company_write(resources: Resources, company_id: UUID) -> AsyncIte
         )
         session.info["write"] = write
         yield write
-    await publish_events(resources, company_id, revision, write.events)
+    if background_tasks is None:
+        await publish_events(resources, company_id, revision, write.events)
+    else:
+        background_tasks.add_task(publish_events, resources, company_id, revision, write.events)
 
 
 @asynccontextmanager
-async def open_member_write(resources: Resources, actor: Actor) -> AsyncIterator[MemberWrite]:
-    async with open_company_write(resources, actor.company_id) as write:
+async def open_member_write(
+    resources: Resources, actor: Actor, background_tasks: BackgroundTasks | None = None
+) -> AsyncIterator[MemberWrite]:
+    async with open_company_write(resources, actor.company_id, background_tasks) as write:
         # Any change to the member's rights since authentication took a revision in between.
         if write.revision != actor.head_revision + 1:
             actor = await load_actor(write.session, actor.session_id)

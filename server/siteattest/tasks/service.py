@@ -1,9 +1,9 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, update
+from sqlalchemy import ColumnElement, any_, bindparam, case, exists, update
 
-from siteattest.database import Audience
+from siteattest.database import Audience, bind_ids
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
 from siteattest.schedules.models import Series, Shift
@@ -11,6 +11,8 @@ from siteattest.submissions.models import Submission, SubmissionStatus
 from siteattest.sync.batch import Batch
 from siteattest.sync.write import CompanyWrite
 from siteattest.tasks.models import Task
+
+UNFINISHED_STATUSES = ("open", "rejected")
 
 SiteRowT = TypeVar("SiteRowT", bound=Task | Shift | Series)
 
@@ -40,7 +42,7 @@ def record_former_assignee(task: Task, former_assignee: Member) -> None:
 
 
 def build_unfinished_filter() -> ColumnElement[bool]:
-    return Task.status.in_(["open", "rejected"]) & ~Task.deleted
+    return Task.status.in_(UNFINISHED_STATUSES) & ~Task.deleted
 
 
 def build_submission_exists(status: SubmissionStatus) -> ColumnElement[bool]:
@@ -49,19 +51,24 @@ def build_submission_exists(status: SubmissionStatus) -> ColumnElement[bool]:
     )
 
 
+REFRESH_STATUSES_QUERY = (
+    update(Task)
+    .where(Task.id == any_(bind_ids("task_ids")))
+    .values(
+        status=case(
+            (build_submission_exists("approved"), "approved"),
+            (build_submission_exists("pending"), "submitted"),
+            (build_submission_exists("rejected"), "rejected"),
+            else_="open",
+        ),
+        revision=bindparam("new_revision"),
+    )
+    .returning(Task.assignee_id, Task.site_id)
+    .execution_options(synchronize_session=False)
+)
+
+
 async def refresh_task_statuses(write: CompanyWrite, task_ids: set[UUID]) -> None:
-    status = case(
-        (build_submission_exists("approved"), "approved"),
-        (build_submission_exists("pending"), "submitted"),
-        (build_submission_exists("rejected"), "rejected"),
-        else_="open",
-    )
-    rows = await write.session.execute(
-        update(Task)
-        .where(Task.id.in_(task_ids))
-        .values(status=status, revision=write.revision)
-        .returning(Task.assignee_id, Task.site_id)
-        .execution_options(synchronize_session=False)
-    )
-    for assignee_id, site_id in rows:
+    parameters = {"task_ids": list(task_ids), "new_revision": write.revision}
+    for assignee_id, site_id in await write.session.execute(REFRESH_STATUSES_QUERY, parameters):
         write.record_change(Task, Audience(member_ids={assignee_id}, reviewer_site_ids={site_id}))
