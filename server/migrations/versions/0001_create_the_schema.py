@@ -92,6 +92,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_members_company_id_revision"), "members", ["company_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
     op.create_index(
         "uq_members_active_user",
         "members",
@@ -180,6 +181,9 @@ def upgrade() -> None:
             deferrable=True,
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_author_id"), "announcements", ["author_id"], unique=False
     )
     op.create_index(
         op.f("ix_announcements_company_id_revision"),
@@ -307,6 +311,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_check_ins_confirmed_by_id"),
+        "check_ins",
+        ["confirmed_by_id"],
+        unique=False,
+        postgresql_where=sa.text("confirmed_by_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_check_ins_flagged",
+        "check_ins",
+        ["company_id", "in_at"],
+        unique=False,
+        postgresql_where=sa.text("flags <> '{}'"),
+    )
+    op.create_index(
         op.f("ix_check_ins_member_id_in_at"), "check_ins", ["member_id", "in_at"], unique=False
     )
     op.create_index(
@@ -319,6 +337,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("out_at IS NULL"),
     )
+    op.create_index(op.f("ix_check_ins_site_id"), "check_ins", ["site_id"], unique=False)
     op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -391,6 +410,8 @@ def upgrade() -> None:
         sa.UniqueConstraint("token_hash", name=op.f("uq_proof_links_token_hash")),
     )
     op.create_index(op.f("ix_proof_links_company_id"), "proof_links", ["company_id"], unique=False)
+    op.create_index(op.f("ix_proof_links_creator_id"), "proof_links", ["creator_id"], unique=False)
+    op.create_index(op.f("ix_proof_links_site_id"), "proof_links", ["site_id"], unique=False)
     op.create_table(
         "shift_series",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -546,6 +567,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_announcement_reads_company_id"), "announcement_reads", ["company_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_announcement_reads_member_id_revision"),
         "announcement_reads",
         ["member_id", "revision"],
@@ -609,6 +633,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_shifts_member_id_starts_at"), "shifts", ["member_id", "starts_at"], unique=False
     )
+    op.create_index(op.f("ix_shifts_site_id"), "shifts", ["site_id"], unique=False)
     op.create_index(op.f("ix_shifts_starts_at"), "shifts", ["starts_at"], unique=False)
     op.create_index(
         "uq_shifts_occurrence",
@@ -682,6 +707,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_tasks_company_id_revision"), "tasks", ["company_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_tasks_site_id"), "tasks", ["site_id"], unique=False)
     op.create_index(
         "uq_tasks_occurrence",
         "tasks",
@@ -741,6 +767,7 @@ def upgrade() -> None:
         ["company_id", "revision"],
         unique=False,
     )
+    op.create_index(op.f("ix_shift_alerts_member_id"), "shift_alerts", ["member_id"], unique=False)
     op.create_index(
         "ix_shift_alerts_open",
         "shift_alerts",
@@ -748,6 +775,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
+    op.create_index(op.f("ix_shift_alerts_site_id"), "shift_alerts", ["site_id"], unique=False)
     op.create_table(
         "submissions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -856,12 +884,20 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
+        op.f("ix_submissions_reviewer_id"),
+        "submissions",
+        ["reviewer_id"],
+        unique=False,
+        postgresql_where=sa.text("reviewer_id IS NOT NULL"),
+    )
+    op.create_index(
         "ix_submissions_site_history",
         "submissions",
         ["site_id", "status", "captured_at", "id"],
         unique=False,
         postgresql_where=sa.text("is_complete"),
     )
+    op.create_index(op.f("ix_submissions_site_id"), "submissions", ["site_id"], unique=False)
     op.create_index(op.f("ix_submissions_task_id"), "submissions", ["task_id"], unique=False)
     op.create_table(
         "photos",
@@ -900,10 +936,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_photos_company_id_sha256"), table_name="photos")
     op.drop_table("photos")
     op.drop_index(op.f("ix_submissions_task_id"), table_name="submissions")
+    op.drop_index(op.f("ix_submissions_site_id"), table_name="submissions")
     op.drop_index(
         "ix_submissions_site_history",
         table_name="submissions",
         postgresql_where=sa.text("is_complete"),
+    )
+    op.drop_index(
+        op.f("ix_submissions_reviewer_id"),
+        table_name="submissions",
+        postgresql_where=sa.text("reviewer_id IS NOT NULL"),
     )
     op.drop_index(
         "ix_submissions_pending",
@@ -924,16 +966,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_submissions_company_id_revision"), table_name="submissions")
     op.drop_index(op.f("ix_submissions_company_id_captured_at_id"), table_name="submissions")
     op.drop_table("submissions")
+    op.drop_index(op.f("ix_shift_alerts_site_id"), table_name="shift_alerts")
     op.drop_index(
         "ix_shift_alerts_open",
         table_name="shift_alerts",
         postgresql_where=sa.text("resolved_at IS NULL"),
     )
+    op.drop_index(op.f("ix_shift_alerts_member_id"), table_name="shift_alerts")
     op.drop_index(op.f("ix_shift_alerts_company_id_revision"), table_name="shift_alerts")
     op.drop_table("shift_alerts")
     op.drop_index(
         "uq_tasks_occurrence", table_name="tasks", postgresql_where=sa.text("series_id IS NOT NULL")
     )
+    op.drop_index(op.f("ix_tasks_site_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_company_id_revision"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_company_id_due_at"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_assignee_id_due_at"), table_name="tasks")
@@ -944,11 +989,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("series_id IS NOT NULL"),
     )
     op.drop_index(op.f("ix_shifts_starts_at"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_site_id"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_member_id_starts_at"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_company_id_starts_at"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_company_id_revision"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_index(op.f("ix_announcement_reads_member_id_revision"), table_name="announcement_reads")
+    op.drop_index(op.f("ix_announcement_reads_company_id"), table_name="announcement_reads")
     op.drop_table("announcement_reads")
     op.drop_index(op.f("ix_task_series_site_id"), table_name="task_series")
     op.drop_index(op.f("ix_task_series_next_expansion_at"), table_name="task_series")
@@ -960,17 +1007,28 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shift_series_member_id"), table_name="shift_series")
     op.drop_index(op.f("ix_shift_series_company_id_revision"), table_name="shift_series")
     op.drop_table("shift_series")
+    op.drop_index(op.f("ix_proof_links_site_id"), table_name="proof_links")
+    op.drop_index(op.f("ix_proof_links_creator_id"), table_name="proof_links")
     op.drop_index(op.f("ix_proof_links_company_id"), table_name="proof_links")
     op.drop_table("proof_links")
     op.drop_index(op.f("ix_invites_inviter_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_email"), table_name="invites")
     op.drop_index(op.f("ix_invites_company_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_check_ins_site_id"), table_name="check_ins")
     op.drop_index(
         "ix_check_ins_open", table_name="check_ins", postgresql_where=sa.text("out_at IS NULL")
     )
     op.drop_index(op.f("ix_check_ins_member_id_out_at"), table_name="check_ins")
     op.drop_index(op.f("ix_check_ins_member_id_in_at"), table_name="check_ins")
+    op.drop_index(
+        "ix_check_ins_flagged", table_name="check_ins", postgresql_where=sa.text("flags <> '{}'")
+    )
+    op.drop_index(
+        op.f("ix_check_ins_confirmed_by_id"),
+        table_name="check_ins",
+        postgresql_where=sa.text("confirmed_by_id IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_check_ins_company_id_revision"), table_name="check_ins")
     op.drop_index(op.f("ix_check_ins_company_id_in_at"), table_name="check_ins")
     op.drop_table("check_ins")
@@ -979,6 +1037,7 @@ def downgrade() -> None:
     op.drop_table("applied_operations")
     op.drop_index(op.f("ix_announcements_company_id_sent_at_id"), table_name="announcements")
     op.drop_index(op.f("ix_announcements_company_id_revision"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_author_id"), table_name="announcements")
     op.drop_table("announcements")
     op.drop_index(op.f("ix_sites_company_id_revision"), table_name="sites")
     op.drop_table("sites")
@@ -990,6 +1049,7 @@ def downgrade() -> None:
     op.drop_index(
         "uq_members_active_user", table_name="members", postgresql_where=sa.text("active")
     )
+    op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_index(op.f("ix_members_company_id_revision"), table_name="members")
     op.drop_table("members")
     op.drop_table("users")
