@@ -26,8 +26,9 @@ test('check-in and my hours', async ({ openDemoPhone, t }) => {
   await capture(phone, 'attendance-my-hours');
   await phone.setAirplaneMode(true);
   await phone
-    .getByRole('button', { name: /^\p{L}{3,4}\.?$/u })
-    .nth(1)
+    .getByRole('button')
+    .filter({ hasText: /^\p{L}{3,4}\.?$/u })
+    .first()
     .click();
   await capture(phone, 'attendance-my-hours-offline');
 });

@@ -160,7 +160,7 @@ export function CheckInView({ Frame }: CheckInViewProps): JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, minHeight: 120 },
+  map: { flex: 1, minHeight: 84 },
   locateButton: {
     position: 'absolute',
     right: spacing.lg,
