@@ -82,6 +82,17 @@ test('S5: keeps the draft when a kill truncates the write of its submission', as
   expect(listKeys(phone, 'photos')).toHaveLength(1);
 });
 
+test('keeps earlier work when a power loss empties the last writes', async () => {
+  const { phone, runtime } = await startOffline();
+  await submitTask(runtime, task);
+  await runtime.store.dispatch(captureDraftPhoto(buildTask()));
+  truncateFiles(phone, listKeys(phone, 'queue').slice(-3));
+
+  const restarted = await killAndRestart(phone, runtime);
+
+  expect(getItems(restarted)).toMatchObject([{ subject: task.title }]);
+});
+
 test('S5: remembers the task and its draft after a kill with the camera open', async () => {
   const { phone, runtime } = await startOffline();
   await runtime.store.dispatch(captureDraftPhoto(task));

@@ -138,6 +138,16 @@ test.each([
   ]);
 });
 
+test("S3: retries after a captive portal's 403 page", async () => {
+  const { runtime, server, reconnect } = await queueTasksOffline(1);
+  server.script('/sync/push', { status: 403, data: '<html>Blocked</html>' });
+  await reconnect();
+
+  await advanceTime(5 * SECOND_MS);
+
+  expect(getItems(runtime)).toEqual([]);
+});
+
 test('S4: keeps only the refused item, with its reason', async () => {
   const { runtime, server, tasks, reconnect } = await queueTasksOffline(5);
   server.refusals.set(tasks[1].id, 'invalid_input');

@@ -7,7 +7,7 @@ import { SITE_OPERATIONS } from './sites';
 import { SUBMISSION_OPERATIONS } from './submissions';
 import { TASK_OPERATIONS } from './tasks';
 
-const DEFINITIONS: OperationDefinitions = {
+const DEFINITIONS: Required<OperationDefinitions> = {
   ...SITE_OPERATIONS,
   ...TASK_OPERATIONS,
   ...SUBMISSION_OPERATIONS,

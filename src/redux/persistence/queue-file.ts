@@ -7,6 +7,9 @@ import { EMPTY_QUEUE, type QueueState } from '../reducers/queue';
 /** Increment it with any change to `QueueState` or to a payload, and migrate in `readQueue`. */
 export const QUEUE_VERSION = 1;
 
+// The file library cannot fsync, so a power loss can empty several recent generations at once.
+const KEPT_GENERATION_COUNT = 20;
+
 export interface QueueFile {
   /** Rejects, leaving the files untouched, when they are unreadable or from a later version. */
   readQueue(): Promise<QueueState>;
@@ -17,6 +20,7 @@ export function openQueueFile(files: FileService, memberId: string): QueueFile {
   const file = openStateFile<{ version: number; queue: QueueState }>(
     files.documents,
     getMemberPaths(memberId).queue,
+    KEPT_GENERATION_COUNT,
   );
   return {
     async readQueue() {

@@ -2,6 +2,8 @@ import { isAxiosError } from 'axios';
 import type { Schemas } from '../../types/rows';
 import { CodedError, toCodedError } from '../../utils/errors';
 
+const INTERCEPTION_STATUSES = [401, 403, 404, 405, 407, 511];
+
 function isErrorBody(body: unknown): body is Schemas['ErrorBody'] {
   return typeof body === 'object' && body !== null && 'code' in body;
 }
@@ -23,7 +25,11 @@ export function convertAxiosError(error: unknown): CodedError {
   if (!isAxiosError(error)) {
     return toCodedError(error);
   }
-  return error.response?.status
-    ? createHttpError(error.response.status, error.response.data)
-    : createNetworkError(error.message);
+  const { status = 0, data } = error.response ?? {};
+  // Without our error body, these come from a captive portal or a filter, not from the server.
+  const isIntercepted =
+    INTERCEPTION_STATUSES.includes(status) && !isErrorBody(data);
+  return status === 0 || isIntercepted
+    ? createNetworkError(error.message)
+    : createHttpError(status, data);
 }

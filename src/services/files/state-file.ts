@@ -6,8 +6,8 @@ const FILE_NAME_PATTERN = /^(\d+)\.state$/;
 
 /**
  * A JSON value that survives a crash during a write. Each write goes to a new
- * file, `<generation>.state`, holding a CRC-32 line and then the JSON. The
- * previous generation is kept.
+ * file, `<generation>.state`, holding a CRC-32 line and then the JSON. Earlier
+ * generations are kept, up to `keptGenerationCount` in all.
  */
 export interface StateFile<TValue> {
   /**
@@ -28,6 +28,7 @@ function encodeJson(json: string): string {
 export function openStateFile<TValue>(
   store: FileStore,
   directory: string,
+  keptGenerationCount = 2,
 ): StateFile<TValue> {
   const runExclusively = pLimit(1);
   const getPath = (generation: number) => `${directory}/${generation}.state`;
@@ -62,7 +63,9 @@ export function openStateFile<TValue>(
     await store.writeText(getPath(currentGeneration + 1), encodeJson(json));
     currentGeneration += 1;
     // The value is saved; an obsolete file that remains is never read.
-    await store.deletePath(getPath(currentGeneration - 2)).catch(() => {});
+    await store
+      .deletePath(getPath(currentGeneration - keptGenerationCount))
+      .catch(() => {});
   }
 
   return {
