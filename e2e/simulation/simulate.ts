@@ -15,7 +15,8 @@ const NETWORK_FAULT_RATE = 0.04;
 const DEVICE_FAULT_RATE = 0.05;
 const ROLE_CHANGE_RATE = 0.01;
 const MANUAL_SYNC_RATE = 0.2;
-const STEP_INTERVAL_MS = 15;
+const STEP_INTERVAL_MS = 10;
+const MAX_BACKLOG_COUNT = 15;
 const MAX_DRAIN_ROUNDS = 300;
 
 export interface SimulationOptions {
@@ -68,6 +69,17 @@ function hasWorkToSend({ state }: SimulatedPhone) {
   );
 }
 
+/** Keeps the phones from outrunning a slow server, which would leave everything to the end. */
+async function limitBacklog(phone: SimulatedPhone) {
+  const backlog = phone.state.queue.items.filter(
+    item => item.state !== 'refused',
+  );
+  if (backlog.length > MAX_BACKLOG_COUNT) {
+    await phone.runWithClock(() => phone.retryAndSync());
+    await phone.runtime.engine.waitUntilIdle();
+  }
+}
+
 async function drainQueues(phones: SimulatedPhone[]) {
   const syncAll = () =>
     Promise.all(
@@ -118,6 +130,7 @@ export async function runSimulation({
       if (random.isChosen(ROLE_CHANGE_RATE)) {
         await changeRole(phones, random);
       }
+      await limitBacklog(phone);
       await onProgress?.(ledger.operations.length);
       await setTimeout(STEP_INTERVAL_MS);
     }
