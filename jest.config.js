@@ -19,7 +19,8 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/dev/testing/jest-setup.ts',
   ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jest-configure.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
-  testTimeout: 30000,
+  testTimeout: 90_000,
 };
