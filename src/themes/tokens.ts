@@ -22,7 +22,7 @@ export const sizes = {
   discOverhang: 36,
 } as const;
 
-export const durationsMs = { short: 160, medium: 240 } as const;
+export const durationsMs = { press: 80, short: 160, medium: 240 } as const;
 
 export const fontFamilies = {
   regular: 'NotoSans-Regular',

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
 import {
   ActivityIndicator,
+  Animated,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
@@ -9,6 +10,7 @@ import {
 import { useTheme, type ColorName } from '../../themes/theme';
 import { radii, sizes, spacing } from '../../themes/tokens';
 import { Icon } from '../icons/Icon';
+import { usePressScale } from '../motion/usePressScale';
 import { Typography } from '../text/Typography';
 import { Touchable } from './Touchable';
 
@@ -56,6 +58,7 @@ export function Button({
   style,
 }: ButtonProps): JSX.Element {
   const { colors } = useTheme();
+  const { scale, pressHandlers } = usePressScale();
   const { content, fill, border } = (
     disabled ? DISABLED_COLORS : ENABLED_COLORS
   )[variant];
@@ -69,32 +72,38 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[
-        styles.button,
-        isText ? styles.text : styles[size],
-        fill && { backgroundColor: colors[fill] },
-        border && [styles.bordered, { borderColor: colors[border] }],
-        style,
-      ]}
+      {...pressHandlers}
+      style={style}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && (
-        <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />
-      )}
-      <Typography
-        variant={isCompact ? 'control' : regularLabelVariant}
-        color={content}
-        align="center"
-        style={styles.label}
+      <Animated.View
+        style={[
+          styles.button,
+          isText ? styles.text : styles[size],
+          fill && { backgroundColor: colors[fill] },
+          border && [styles.bordered, { borderColor: colors[border] }],
+          { transform: [{ scale }] },
+        ]}
       >
-        {label}
-      </Typography>
+        {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
+        {icon && !isLoading && (
+          <Icon icon={icon} size={isCompact ? 18 : 20} color={content} />
+        )}
+        <Typography
+          variant={isCompact ? 'control' : regularLabelVariant}
+          color={content}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </Typography>
+      </Animated.View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,9 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { JSX } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useTheme, type ColorName } from '../../themes/theme';
 import { radii, sizes } from '../../themes/tokens';
 import { Icon } from '../icons/Icon';
+import { usePressScale } from '../motion/usePressScale';
 import { Touchable } from './Touchable';
 
 export type IconButtonVariant = 'plain' | 'accent' | 'surface' | 'overlay';
@@ -55,23 +61,25 @@ export function IconButton({
   style,
 }: IconButtonProps): JSX.Element {
   const { colors } = useTheme();
+  const { scale, pressHandlers } = usePressScale();
   const { content, fill, diameter, iconSize } = APPEARANCES[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
+      {...pressHandlers}
       style={[styles.circle, styles.target, disabled && styles.disabled, style]}
     >
-      <View
+      <Animated.View
         style={[
           styles.circle,
-          { width: diameter, height: diameter },
+          { width: diameter, height: diameter, transform: [{ scale }] },
           fill && { backgroundColor: colors[fill] },
         ]}
       >
         <Icon icon={icon} size={iconSize} color={content} />
-      </View>
+      </Animated.View>
     </Touchable>
   );
 }

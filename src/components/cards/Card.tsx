@@ -8,11 +8,10 @@ export interface CardProps {
   children: ReactNode;
   stripeTone?: Tone;
   onPress?: () => void;
-  /** The accessible name of the pressable area; defaults to its text. */
-  label?: string;
+
   /** A control beside the pressable area. */
   trailing?: ReactNode;
-  style?: StyleProp<ViewStyle>;
+
   /** Overrides the padding or the layout around `children`. */
   contentStyle?: StyleProp<ViewStyle>;
 }
@@ -21,9 +20,7 @@ export function Card({
   children,
   stripeTone,
   onPress,
-  label,
   trailing,
-  style,
   contentStyle,
 }: CardProps): JSX.Element {
   const { colors, isDark } = useTheme();
@@ -33,7 +30,6 @@ export function Card({
         styles.card,
         !isDark && styles.bordered,
         { backgroundColor: colors.card, borderColor: colors.cardBorder },
-        style,
       ]}
     >
       {stripeTone && (
@@ -48,11 +44,7 @@ export function Card({
         />
       )}
       {onPress ? (
-        <Touchable
-          aria-label={label}
-          onPress={onPress}
-          style={[styles.content, contentStyle]}
-        >
+        <Touchable onPress={onPress} style={[styles.content, contentStyle]}>
           {children}
         </Touchable>
       ) : (

@@ -1,6 +1,5 @@
 import type { JSX } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Animated, StyleSheet } from 'react-native';
 import { useTheme } from '../../themes/theme';
 import { durationsMs, radii, sizes, spacing } from '../../themes/tokens';
 import { Icon } from '../icons/Icon';
@@ -11,67 +10,64 @@ import { Typography } from '../text/Typography';
 import { useAnnouncement } from './useAnnouncement';
 import type { ToastOptions } from './useToast';
 
-/** Appears at the top, where it cannot overlap the tab bar, a footer or the keyboard. */
 export function Toast({
   message,
   tone = 'success',
+  placement = 'bottom',
 }: ToastOptions): JSX.Element {
   const { colors } = useTheme();
-  const safeArea = useSafeAreaInsets();
+
   const progress = useEntranceProgress(durationsMs.short);
   const translateY = progress.interpolate({
     inputRange: [0, 1],
-    outputRange: [-spacing.lg, 0],
+    outputRange: [spacing.lg, 0],
   });
   useAnnouncement(message);
 
   return (
     <Animated.View
+      role="alert"
       style={[
-        styles.container,
+        styles.toast,
+        styles[placement],
         {
-          top: safeArea.top + spacing.xs,
+          backgroundColor: colors[`${tone}Tint`],
+          borderColor: colors[tone],
           opacity: progress,
           transform: [{ translateY }],
         },
       ]}
     >
-      <View
-        role="alert"
-        style={[
-          styles.toast,
-          { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] },
-        ]}
-      >
-        {tone === 'success' ? (
-          <SuccessTick size={sizes.icon} />
-        ) : (
-          <Icon icon={TONE_ICONS[tone]} color={tone} />
-        )}
-        <Typography variant="control" style={styles.message}>
-          {message}
-        </Typography>
-      </View>
+      {tone === 'success' ? (
+        <SuccessTick size={sizes.icon} />
+      ) : (
+        <Icon icon={TONE_ICONS[tone]} color={tone} />
+      )}
+      <Typography variant="control" style={styles.message}>
+        {message}
+      </Typography>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    pointerEvents: 'none',
+  // The margins clear a header, and the tab bar with its disc or a footer's button.
+  top: { marginTop: sizes.control + spacing.sm },
+  bottom: {
+    marginTop: 'auto',
+    marginBottom: sizes.control + sizes.discOverhang + spacing.md,
   },
   toast: {
-    minHeight: 52,
+    minHeight: sizes.touchTarget,
+    alignSelf: 'center',
+    marginHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderRadius: radii.card,
   },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

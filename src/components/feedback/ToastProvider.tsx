@@ -1,4 +1,6 @@
 import { useEffect, useMemo, useState, type JSX, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from './Toast';
 import {
   ToastContext,
@@ -18,6 +20,7 @@ const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 70;
 
 export function ToastProvider({ children }: ToastProviderProps): JSX.Element {
+  const safeArea = useSafeAreaInsets();
   const [toast, setToast] = useState<ActiveToast | null>(null);
   const controller = useMemo<ToastController>(
     () => ({
@@ -42,9 +45,25 @@ export function ToastProvider({ children }: ToastProviderProps): JSX.Element {
   return (
     <ToastContext value={controller}>
       {children}
-      {toast && (
-        <Toast key={toast.id} message={toast.message} tone={toast.tone} />
-      )}
+      {/* It stays mounted, because it misses a keyboard that is already open at mount. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.overlay]}
+      >
+        <View
+          style={[
+            styles.area,
+            { paddingTop: safeArea.top, paddingBottom: safeArea.bottom },
+          ]}
+        >
+          {toast && <Toast key={toast.id} {...toast} />}
+        </View>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
+  area: { flex: 1 },
+});

@@ -5,6 +5,8 @@ export interface ToastOptions {
   message: string;
   /** Defaults to `success`. */
   tone?: Tone;
+  /** Defaults to `bottom`. `top` is below the header. */
+  placement?: 'top' | 'bottom';
 }
 
 export interface ToastController {

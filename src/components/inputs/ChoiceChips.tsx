@@ -59,7 +59,7 @@ export function ChoiceChips<TValue extends OptionValue>(
               role={isMultiple ? 'checkbox' : 'radio'}
               aria-checked={isSelected}
               aria-label={option.description ?? option.label}
-              disabled={option.disabled}
+
               onPress={() => selectValue(option.value)}
               style={[
                 styles.chip,
@@ -69,7 +69,6 @@ export function ChoiceChips<TValue extends OptionValue>(
                     ? colors.accent
                     : colors.neutralTint,
                 },
-                option.disabled && styles.disabled,
               ]}
             >
               <Typography
@@ -98,5 +97,4 @@ const styles = StyleSheet.create({
   },
   singleRow: { flexWrap: 'nowrap', justifyContent: 'space-between', gap: 0 },
   circle: { paddingHorizontal: 0 },
-  disabled: { opacity: 0.4 },
 });

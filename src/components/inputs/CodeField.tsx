@@ -13,17 +13,13 @@ export interface CodeFieldProps {
   onChange: (code: string) => void;
   error?: string;
   label: string;
-  isNumeric?: boolean;
+
   autoFocus?: boolean;
 }
 
-function normalizeCode(
-  text: string,
-  length: number,
-  isNumeric: boolean,
-): string {
+function normalizeCode(text: string, length: number): string {
   return text
-    .replace(isNumeric ? /\D/g : /[^a-z\d]/gi, '')
+    .replace(/[^a-z\d]/gi, '')
     .toUpperCase()
     .slice(0, length);
 }
@@ -34,7 +30,7 @@ export function CodeField({
   onChange,
   error,
   label,
-  isNumeric = false,
+
   autoFocus = true,
 }: CodeFieldProps): JSX.Element {
   const { colors, isDark } = useTheme();
@@ -44,12 +40,12 @@ export function CodeField({
   // OtpInput has no `value` prop.
   useEffect(() => {
     if (value !== undefined) {
-      inputRef.current?.setValue(normalizeCode(value, length, isNumeric));
+      inputRef.current?.setValue(normalizeCode(value, length));
     }
-  }, [isNumeric, length, value]);
+  }, [length, value]);
 
   function handleChangeText(text: string): void {
-    const code = normalizeCode(text, length, isNumeric);
+    const code = normalizeCode(text, length);
     inputRef.current?.setValue(code);
     onChange(code);
   }
@@ -59,7 +55,7 @@ export function CodeField({
       <OtpInput
         ref={inputRef}
         numberOfDigits={length}
-        type={isNumeric ? 'numeric' : 'alphanumeric'}
+        type="alphanumeric"
         autoFocus={autoFocus}
         hideStick={isMotionReduced}
         focusColor={colors.success}

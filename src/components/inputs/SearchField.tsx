@@ -9,22 +9,20 @@ export interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   label?: string;
-  placeholder?: string;
 }
 
 export function SearchField({
   value,
   onChangeText,
   label,
-  placeholder,
 }: SearchFieldProps): JSX.Element {
   const { t } = useTranslation();
-  const accessibleLabel = label ?? placeholder ?? t('common.search');
+
   return (
     <TextField
-      label={accessibleLabel}
+      label={label ?? t('common.search')}
       isLabelHidden
-      placeholder={placeholder ?? accessibleLabel}
+
       role="searchbox"
       icon={Search}
       value={value}

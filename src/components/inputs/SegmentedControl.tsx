@@ -35,7 +35,7 @@ export function SegmentedControl<TValue extends OptionValue>({
             role="radio"
             aria-checked={isSelected}
             aria-label={option.label}
-            disabled={option.disabled}
+
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

@@ -13,9 +13,7 @@ export interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
-  /** Replaces the displayed number, for example to add a unit. */
-  valueText?: string;
+
   onChange: (value: number) => void;
 }
 
@@ -24,8 +22,7 @@ export function Stepper({
   value,
   min,
   max,
-  step = 1,
-  valueText,
+
   onChange,
 }: StepperProps): JSX.Element {
   const { t } = useTranslation();
@@ -37,7 +34,7 @@ export function Stepper({
         icon={Minus}
         label={t('common.decrease', { label })}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(value - 1)}
       />
       <Typography
         variant="heading"
@@ -45,13 +42,13 @@ export function Stepper({
         aria-live="polite"
         style={styles.value}
       >
-        {valueText ?? value}
+        {value}
       </Typography>
       <IconButton
         icon={Plus}
         label={t('common.increase', { label })}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
+        onPress={() => onChange(value + 1)}
       />
     </View>
   );

@@ -4,7 +4,6 @@ export interface Option<TValue extends OptionValue = string> {
   value: TValue;
   label: string;
   description?: string;
-  disabled?: boolean;
 }
 
 /** Returns `values` without `value` if it is present, and with it otherwise. */

@@ -1,9 +1,5 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
-import { useContext, type JSX, type Ref } from 'react';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../themes/tokens';
 import { ScreenInsetsContext } from '../layout/ScreenInsetsContext';
@@ -14,7 +10,6 @@ export interface ListProps<TItem> extends Omit<
   'refreshing' | 'refreshControl'
 > {
   isRefreshing?: boolean;
-  ref?: Ref<FlashListRef<TItem>>;
 }
 
 const DISABLED_POSITION_TRACKING = { disabled: true };

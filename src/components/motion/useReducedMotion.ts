@@ -1,24 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 // The platform query is asynchronous, so a newly mounted component starts from the last result.
-let lastKnownValue = false;
+let isMotionReduced = false;
+
+function subscribeToSetting(listener: () => void): () => void {
+  function updateValue(isEnabled: boolean): void {
+    isMotionReduced = isEnabled;
+    listener();
+  }
+  void AccessibilityInfo.isReduceMotionEnabled().then(updateValue);
+  const subscription = AccessibilityInfo.addEventListener(
+    'reduceMotionChanged',
+    updateValue,
+  );
+  return () => subscription.remove();
+}
 
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(lastKnownValue);
-
-  useEffect(() => {
-    function updateValue(isEnabled: boolean): void {
-      lastKnownValue = isEnabled;
-      setIsReduced(isEnabled);
-    }
-    void AccessibilityInfo.isReduceMotionEnabled().then(updateValue);
-    const subscription = AccessibilityInfo.addEventListener(
-      'reduceMotionChanged',
-      updateValue,
-    );
-    return () => subscription.remove();
-  }, []);
-
-  return isReduced;
+  return useSyncExternalStore(subscribeToSetting, () => isMotionReduced);
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme, type Tone } from '../../themes/theme';
 import { radii, spacing } from '../../themes/tokens';
 import { Touchable } from '../buttons/Touchable';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Icon } from '../icons/Icon';
 import { Typography } from '../text/Typography';
 
@@ -22,6 +23,8 @@ export function SyncPill({
 }: SyncPillProps): JSX.Element {
   const { colors } = useTheme();
   const needsAttention = tone === 'warning' || tone === 'danger';
+  useAnnouncement(needsAttention ? label : undefined);
+
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.target}>
       <View

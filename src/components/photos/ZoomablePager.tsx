@@ -1,11 +1,5 @@
 import { useState, type JSX, type ReactNode } from 'react';
-import {
-  Animated,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -16,28 +10,25 @@ import { usePagerGestures } from './usePagerGestures';
 export interface ZoomablePagerProps {
   pageCount: number;
   renderPage: (index: number) => ReactNode;
-  onPageChange?: (index: number) => void;
+
   initialIndex?: number;
   /** Raises the page dots above content that overlays the pager. */
   dotsBottomInset?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Fills its parent. Change its `key` to show another set of pages. */
 export function ZoomablePager({
   pageCount,
   renderPage,
-  onPageChange,
+
   initialIndex = 0,
   dotsBottomInset = 0,
-  style,
 }: ZoomablePagerProps): JSX.Element {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const { gesture, pageIndex, showPage, animatedValues } = usePagerGestures({
     pageCount,
     initialIndex,
     viewport,
-    onPageChange,
   });
   const { position, scale, x, y } = animatedValues;
   const mountedIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
@@ -46,7 +37,7 @@ export function ZoomablePager({
 
   return (
     // Android needs a gesture root inside a Modal; a nested root is harmless elsewhere.
-    <GestureHandlerRootView style={[styles.fill, style]}>
+    <GestureHandlerRootView style={styles.fill}>
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}

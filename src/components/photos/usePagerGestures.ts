@@ -23,7 +23,6 @@ interface PagerOptions {
   pageCount: number;
   initialIndex: number;
   viewport: Size;
-  onPageChange?: (index: number) => void;
 }
 
 interface PagerGestures {
@@ -41,7 +40,6 @@ export function usePagerGestures({
   pageCount,
   initialIndex,
   viewport,
-  onPageChange,
 }: PagerOptions): PagerGestures {
   const isMotionReduced = useReducedMotion();
   const [pageIndex, setPageIndex] = useState(initialIndex);
@@ -82,7 +80,6 @@ export function usePagerGestures({
     if (nextIndex !== pageIndex) {
       setZoom(NO_ZOOM);
       setPageIndex(nextIndex);
-      onPageChange?.(nextIndex);
     }
   }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../themes/tokens';
 import { Button } from '../buttons/Button';
-import { Notice } from '../indicators/Notice';
+import { ErrorNotice } from '../indicators/ErrorNotice';
 import { Stack } from '../layout/Stack';
 import { Typography } from '../text/Typography';
 import { ModalLayer } from './ModalLayer';
@@ -56,7 +56,7 @@ export function ConfirmDialog({
             {message}
           </Typography>
         </Stack>
-        {error ? <Notice tone="danger" message={error} /> : null}
+        <ErrorNotice message={error} />
         <Stack gap="sm">
           <Button
             label={confirmLabel}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../themes/theme';
 import { radii, spacing } from '../../themes/tokens';
+import { normalizeText } from '../../utils/text';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import type { Option, OptionValue } from '../inputs/option';
@@ -19,15 +20,6 @@ export interface OptionListProps<TValue extends OptionValue> {
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
-/** Removes case and diacritics, so that "jose" matches "José". */
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 export function OptionList<TValue extends OptionValue>({
   options,
   selectedValues,
@@ -37,12 +29,10 @@ export function OptionList<TValue extends OptionValue>({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const normalizedQuery = normalizeSearchText(query);
+  const normalizedQuery = normalizeText(query.trim());
   const matchingOptions = normalizedQuery
     ? options.filter(({ label, description = '' }) =>
-        normalizeSearchText(`${label} ${description}`).includes(
-          normalizedQuery,
-        ),
+        normalizeText(`${label} ${description}`).includes(normalizedQuery),
       )
     : options;
 
@@ -95,20 +85,17 @@ function OptionRow({
   onPress,
 }: OptionRowProps): JSX.Element {
   const { colors } = useTheme();
-  const { label, description, disabled } = option;
+  const { label, description } = option;
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
-      disabled={disabled}
+
       onPress={onPress}
       style={styles.row}
     >
       <View style={styles.texts}>
-        <Typography
-          variant={isSelected ? 'bodyStrong' : 'body'}
-          color={disabled ? 'textSecondary' : 'text'}
-        >
+        <Typography variant={isSelected ? 'bodyStrong' : 'body'}>
           {label}
         </Typography>
         {description ? (
@@ -121,7 +108,7 @@ function OptionRow({
         style={[
           styles.mark,
           styles[role],
-          { borderColor: disabled ? colors.divider : colors.outline },
+          { borderColor: colors.outline },
           isSelected && {
             backgroundColor: colors.accent,
             borderColor: colors.accent,

@@ -15,8 +15,7 @@ export interface PermissionPrimerProps {
   icon: LucideIcon;
   title: string;
   message: string;
-  continueLabel?: string;
-  closeLabel?: string;
+
   onContinue: () => void;
   onClose: () => void;
 }
@@ -26,8 +25,7 @@ export function PermissionPrimer({
   icon,
   title,
   message,
-  continueLabel,
-  closeLabel,
+
   onContinue,
   onClose,
 }: PermissionPrimerProps): JSX.Element | null {
@@ -53,15 +51,8 @@ export function PermissionPrimer({
           </Typography>
         </Stack>
         <Stack gap="sm">
-          <Button
-            label={continueLabel ?? t('common.continue')}
-            onPress={onContinue}
-          />
-          <Button
-            label={closeLabel ?? t('common.notNow')}
-            variant="text"
-            onPress={onClose}
-          />
+          <Button label={t('common.continue')} onPress={onContinue} />
+          <Button label={t('common.notNow')} variant="text" onPress={onClose} />
         </Stack>
       </ScrollView>
     </ModalLayer>

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/buttons/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { DiscardGuard } from '../../containers/DiscardGuard';
@@ -68,9 +69,7 @@ export function AnnouncementComposerScreen(): JSX.Element {
     <SubscriptionNotice />
   ) : (
     <Stack gap="sm">
-      {sending.errorMessage && (
-        <Notice tone="danger" message={sending.errorMessage} />
-      )}
+      <ErrorNotice message={sending.errorMessage} />
       <Button
         icon={Send}
         label={t('announcements.composer.send')}

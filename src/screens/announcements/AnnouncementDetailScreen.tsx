@@ -66,7 +66,7 @@ export function AnnouncementDetailScreen({
     return <AnnouncementView announcement={announcement} />;
   }
   return (
-    <StackScreen title={t('announcements.detail.title')}>
+    <StackScreen title={t('announcements.detail.title')} isScrollable>
       <CacheGate>
         <EmptyState
           illustration="search"

@@ -13,7 +13,7 @@ import { SkeletonList } from '../../components/states/SkeletonList';
 import { CacheGate } from '../../containers/CacheGate';
 import { TabScreen } from '../../containers/TabScreen';
 import { useStoreSelector } from '../../hooks/store';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useCanManage } from '../../hooks/useCanManage';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectAnnouncements } from '../../redux/selectors/announcements';
@@ -28,7 +28,7 @@ export function AnnouncementsScreen(): JSX.Element {
   const navigation = useNavigation();
   const announcements = useStoreSelector(selectAnnouncements);
   const isManager = useStoreSelector(state => selectHasRole(state, 'manager'));
-  const canCompose = !useIsReadOnly() && isManager;
+  const canCompose = useCanManage();
   const readCounts = useServerQuery(
     '/announcements/read-counts',
     isManager ? {} : null,

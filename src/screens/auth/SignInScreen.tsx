@@ -10,7 +10,7 @@ import { Button } from '../../components/buttons/Button';
 import { Touchable } from '../../components/buttons/Touchable';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Logo } from '../../components/illustrations/Logo';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
@@ -104,7 +104,7 @@ export function SignInScreen({
           enterKeyHint="go"
           onSubmitEditing={() => submitForm()}
         />
-        {errorMessage && <Notice tone="danger" message={errorMessage} />}
+        <ErrorNotice message={errorMessage} />
         <Stack gap="xs" style={styles.submit}>
           <Button
             label={t('auth.signIn.submit')}

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/buttons/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Stack } from '../../components/layout/Stack';
 import { DiscardGuard } from '../../containers/DiscardGuard';
 import { StackScreen } from '../../containers/StackScreen';
@@ -95,9 +95,7 @@ export function SignUpScreen({ route }: RouteProps<'SignUp'>): JSX.Element {
 
   const footer = (
     <>
-      {signUp.errorMessage && (
-        <Notice tone="danger" message={signUp.errorMessage} />
-      )}
+      <ErrorNotice message={signUp.errorMessage} />
       <Button
         label={t(
           invite ? 'auth.signUp.joinSubmit' : 'auth.signUp.createSubmit',

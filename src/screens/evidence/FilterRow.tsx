@@ -1,14 +1,14 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { OptionFilter } from '../../components/inputs/OptionFilter';
 import { useStoreSelector } from '../../hooks/store';
 import { selectMembers } from '../../redux/selectors/members';
-import { selectSites } from '../../redux/selectors/sites';
 import { spacing } from '../../themes/tokens';
 import { sortBy } from '../../utils/collections';
 import type { EvidenceFilter } from '../../utils/evidence-filter';
 import { DateFilter } from './DateFilter';
-import { OptionFilter } from './OptionFilter';
+import { useSiteOptions } from './useSiteOptions';
 
 const STATUSES = ['pending', 'approved', 'rejected'] as const;
 
@@ -24,7 +24,7 @@ export function FilterRow({
   isMemberHidden,
 }: FilterRowProps): JSX.Element {
   const { t } = useTranslation();
-  const sites = useStoreSelector(selectSites);
+  const siteOptions = useSiteOptions();
   const members = useStoreSelector(selectMembers);
   const { startDate, endDate } = filter;
 
@@ -39,11 +39,7 @@ export function FilterRow({
       <OptionFilter
         title={t('review.filter.site')}
         anyLabel={t('review.filter.allSites')}
-        options={sortBy(sites, site => Number(site.archived)).map(site => ({
-          value: site.id,
-          label: site.name,
-          description: site.archived ? t('review.filter.archived') : undefined,
-        }))}
+        options={siteOptions}
         value={filter.siteId}
         onChange={siteId => onChange({ ...filter, siteId })}
       />

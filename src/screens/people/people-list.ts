@@ -1,4 +1,5 @@
 import type { Member, Role, Schemas } from '../../types/rows';
+import { normalizeText } from '../../utils/text';
 
 export type Invite = Schemas['InviteRow'];
 export type SectionName = Role | 'invited' | 'deactivated';
@@ -9,11 +10,6 @@ export type PeopleItem =
   | { type: 'invite'; id: string; invite: Invite };
 
 const ROLES: Role[] = ['owner', 'manager', 'supervisor', 'staff'];
-
-/** Lower case and without accents, so that "nunez" finds "Núñez". */
-function normalizeText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 function buildSection(id: SectionName, items: PeopleItem[]): PeopleItem[] {
   return items.length > 0

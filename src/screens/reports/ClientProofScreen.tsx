@@ -1,5 +1,6 @@
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
@@ -17,12 +18,12 @@ import { selectCompany } from '../../redux/selectors/identity';
 import { selectIsOffline } from '../../redux/selectors/sync';
 import type { RouteProps } from '../../types/routes/routes';
 import { getLocalDate } from '../../utils/wall-clock';
+import { useSiteOptions } from '../evidence/useSiteOptions';
 import { getDefaultDates } from './proof-form';
 import { ProofForm } from './ProofForm';
 import { ProofLinkCard } from './ProofLinkCard';
 import { RevokeLinkDialog } from './RevokeLinkDialog';
 import { useProofLinks, type ProofLink } from './useProofLinks';
-import { useSiteOptions } from './useSiteOptions';
 
 export function ClientProofScreen({
   route,
@@ -87,9 +88,7 @@ export function ClientProofScreen({
           onPress={query.refetch}
         />
       )}
-      {shareAgain.errorMessage && (
-        <Notice tone="danger" message={shareAgain.errorMessage} />
-      )}
+      <ErrorNotice message={shareAgain.errorMessage} />
     </Stack>
   );
   const placeholder = query.data ? (

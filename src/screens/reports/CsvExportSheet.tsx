@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Table from 'lucide-react-native/icons/table';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
@@ -48,9 +48,7 @@ export function CsvExportSheet({
           onPress={() => exportCsv.run('timesheet_csv')}
         />
         {exportCsv.isPending && <ExportProgress fraction={fraction} />}
-        {exportCsv.errorMessage && (
-          <Notice tone="danger" message={exportCsv.errorMessage} />
-        )}
+        <ErrorNotice message={exportCsv.errorMessage} />
       </Stack>
     </BottomSheet>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Illustration } from '../../components/illustrations/Illustration';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { ErrorState } from '../../components/states/ErrorState';
@@ -75,9 +76,7 @@ export function PdfPreviewScreen({
       {hasPreviewFailed && (
         <Notice tone="warning" message={t('reports.export.previewFailed')} />
       )}
-      {shareFile.errorMessage && (
-        <Notice tone="danger" message={shareFile.errorMessage} />
-      )}
+      <ErrorNotice message={shareFile.errorMessage} />
       <Button
         icon={Share2}
         label={t('reports.export.share')}

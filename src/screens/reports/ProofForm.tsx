@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { FormSelectField } from '../../components/forms/FormSelectField';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { ChoiceChips } from '../../components/inputs/ChoiceChips';
 import type { Option } from '../../components/inputs/option';
@@ -104,9 +105,7 @@ export function ProofForm({
       {isOffline && (
         <Notice tone="warning" message={t('reports.proof.linksOffline')} />
       )}
-      {shareLink.errorMessage && (
-        <Notice tone="danger" message={shareLink.errorMessage} />
-      )}
+      <ErrorNotice message={shareLink.errorMessage} />
       <Row gap="md" wrap>
         <Button
           variant={isReadOnly ? 'primary' : 'outline'}

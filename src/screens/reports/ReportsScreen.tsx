@@ -1,6 +1,7 @@
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/indicators/Notice';
+import { OptionFilter } from '../../components/inputs/OptionFilter';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Stack } from '../../components/layout/Stack';
@@ -20,19 +21,20 @@ import {
   formatCalendarPeriod,
   getCalendarPeriod,
 } from '../../utils/calendar-period';
+import { useSiteOptions } from '../evidence/useSiteOptions';
 import { ClientProofCard } from './ClientProofCard';
 import { CompletenessCard } from './CompletenessCard';
 import { ExportButtons } from './ExportButtons';
 import { hasActivity } from './report-figures';
 import { ReportOverview } from './ReportOverview';
 import { ReportRowCard } from './ReportRowCard';
-import { SiteFilter } from './SiteFilter';
 
 type Breakdown = 'sites' | 'members';
 
 export function ReportsScreen(): JSX.Element {
   const { t } = useTranslation();
   const { timeZone } = useStoreSelector(selectCompany);
+  const siteOptions = useSiteOptions();
   const [monthOffset, setMonthOffset] = useState(0);
   const [chosenSiteId, setChosenSiteId] = useState<string>();
   const [breakdown, setBreakdown] = useState<Breakdown>('sites');
@@ -88,7 +90,16 @@ export function ReportsScreen(): JSX.Element {
       <Stack gap="xs">
         <PageTitle
           title={t('navigation.tabs.reports')}
-          action={<SiteFilter site={site} onChange={setChosenSiteId} />}
+          action={
+            <OptionFilter
+              title={t('reports.chooseSite')}
+              anyLabel={t('reports.allSites')}
+              placeholder={t('reports.allSites')}
+              options={siteOptions}
+              value={site?.id}
+              onChange={setChosenSiteId}
+            />
+          }
         />
         <MonthSwitcher monthOffset={monthOffset} onChange={setMonthOffset} />
       </Stack>

@@ -1,4 +1,5 @@
 import type { ExportQuery } from '../../types/routes/reports';
+import { normalizeText } from '../../utils/text';
 
 const MAX_SITE_NAME_LENGTH = 40;
 
@@ -28,12 +29,9 @@ export function getExportMimeType(query: ExportQuery): string {
 /** The name is ASCII, because react-native-pdf percent-decodes a local path. */
 export function buildExportFileName(query: ExportQuery, siteName = ''): string {
   const { prefix, extension } = FILE_TYPES[query.kind];
-  const siteWords = siteName
-    .slice(0, MAX_SITE_NAME_LENGTH)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .split(/[^a-z0-9]+/);
+  const siteWords = normalizeText(
+    siteName.slice(0, MAX_SITE_NAME_LENGTH),
+  ).split(/[^a-z0-9]+/);
   const parts = [
     prefix,
     ...siteWords,

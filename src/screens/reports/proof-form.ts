@@ -1,22 +1,17 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { DAY_MS, moment } from '../../utils/dates';
+import type { DateRange } from '../../utils/evidence-filter';
 import { formatLocalDate } from '../../utils/wall-clock';
 
 const MAX_DAY_COUNT = 31;
 const DATE_FORMAT = 'YYYY-MM-DD';
 
-/** Both dates are inclusive and in `YYYY-MM-DD` format. */
-export interface ProofDates {
-  startDate: string;
-  endDate: string;
-}
-
-export interface ProofValues extends ProofDates {
+export interface ProofValues extends DateRange {
   siteId: string;
 }
 
-function countDays({ startDate, endDate }: ProofDates): number {
+function countDays({ startDate, endDate }: DateRange): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
 }
 
@@ -43,7 +38,7 @@ export function buildProofSchema(
 export function getDefaultDates(
   today: string,
   month = today.slice(0, 7),
-): ProofDates {
+): DateRange {
   const startDate = `${month}-01`;
   const lastDate = moment.utc(startDate).endOf('month').format(DATE_FORMAT);
   return { startDate, endDate: lastDate < today ? lastDate : today };
@@ -51,7 +46,7 @@ export function getDefaultDates(
 
 export function formatPeriod(
   t: TFunction,
-  { startDate, endDate }: ProofDates,
+  { startDate, endDate }: DateRange,
 ): string {
   const end = formatLocalDate(endDate, 'D MMM YYYY');
   return startDate === endDate

@@ -4,6 +4,7 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { Row } from '../../components/layout/Row';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
@@ -47,7 +48,7 @@ export function DecisionBar({
   }
   return (
     <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       <Row gap="md" align="stretch" style={isLocked && styles.locked}>
         <Button
           variant="outline"

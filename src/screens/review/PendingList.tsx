@@ -66,13 +66,6 @@ export function PendingList({
     }
   }, [errorMessage, showToast]);
 
-  async function approveSubmission(submission: Submission): Promise<void> {
-    if (await run(submission, { status: 'approved' })) {
-      const title = submission.taskTitle;
-      showToast({ message: t('review.approved', { title }) });
-    }
-  }
-
   function renderRow({ item }: { item: PendingRow }): JSX.Element {
     return isSection(item) ? (
       <PendingHeader {...item} />
@@ -80,7 +73,9 @@ export function PendingList({
       <PendingCard
         submission={item}
         isLocked={isLocked}
-        onApprove={isReadOnly ? undefined : () => approveSubmission(item)}
+        onApprove={
+          isReadOnly ? undefined : () => run(item, { status: 'approved' })
+        }
       />
     );
   }

@@ -4,7 +4,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { ChoiceChips } from '../../components/inputs/ChoiceChips';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { useRow } from '../../hooks/useRow';
@@ -57,7 +57,7 @@ export function RejectSheet({
       title={t('review.rejectSheet.title', { title: submission.taskTitle })}
       footer={
         <>
-          {errorMessage && <Notice tone="danger" message={errorMessage} />}
+          <ErrorNotice message={errorMessage} />
           <Button
             variant="danger"
             label={t('review.rejectSheet.confirm')}

@@ -25,7 +25,8 @@ export function SubmissionReviewScreen({
   );
   const submission = useRow('submissions', submissionId);
   const queue = useStoreSelector(selectReviewQueue);
-  const decision = useDecision();
+  // At the bottom, the toast would cover the next submission's note.
+  const decision = useDecision('top');
   const nextSubmission = findNextSubmission(queue, submissionId);
 
   function showNextSubmission(): void {

@@ -1,4 +1,9 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useToast,
+  type ToastOptions,
+} from '../../components/feedback/useToast';
 import { useStoreDispatch } from '../../hooks/store';
 import { useAction, type Action } from '../../hooks/useAction';
 import { enqueueOperation } from '../../redux/thunks/queue';
@@ -16,8 +21,12 @@ export interface DecisionAction extends Action<
   startCooldown: () => void;
 }
 
-export function useDecision(): DecisionAction {
+export function useDecision(
+  toastPlacement?: ToastOptions['placement'],
+): DecisionAction {
+  const { t } = useTranslation();
   const dispatch = useStoreDispatch();
+  const { showToast } = useToast();
   const [isCoolingDown, setIsCoolingDown] = useState(false);
   const action = useAction(
     async (submission: Submission, payload: Schemas['Decision']) => {
@@ -33,6 +42,11 @@ export function useDecision(): DecisionAction {
         ),
       );
       setIsCoolingDown(true);
+      showToast({
+        message: t(`review.${payload.status}`, { title: submission.taskTitle }),
+        tone: payload.status === 'approved' ? 'success' : 'neutral',
+        placement: toastPlacement,
+      });
     },
   );
 

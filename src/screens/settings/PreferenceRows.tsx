@@ -3,7 +3,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Moon from 'lucide-react-native/icons/moon';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import type { Option } from '../../components/inputs/option';
 import { ListRow } from '../../components/lists/ListRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
@@ -67,9 +67,7 @@ export function PreferenceRows(): JSX.Element {
         value={preferences.language}
         onSelect={language => save.run({ language })}
       />
-      {save.errorMessage && (
-        <Notice tone="danger" message={save.errorMessage} />
-      )}
+      <ErrorNotice message={save.errorMessage} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { Divider } from '../../components/layout/Divider';
 import { Stack } from '../../components/layout/Stack';
@@ -88,9 +89,7 @@ export function CheckoutSheet({
             })}
           />
         )}
-        {purchase.errorMessage && (
-          <Notice tone="danger" message={purchase.errorMessage} />
-        )}
+        <ErrorNotice message={purchase.errorMessage} />
       </Stack>
     </BottomSheet>
   );

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { useServices } from '../../hooks/contexts';
 import { useAction } from '../../hooks/useAction';
 import { getPlanName } from '../../utils/subscription';
@@ -40,9 +40,7 @@ export function RestoreButton({ onRestored }: RestoreButtonProps): JSX.Element {
 
   return (
     <>
-      {restoration.errorMessage && (
-        <Notice tone="danger" message={restoration.errorMessage} />
-      )}
+      <ErrorNotice message={restoration.errorMessage} />
       <Button
         variant="text"
         size="compact"

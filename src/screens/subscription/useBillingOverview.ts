@@ -5,7 +5,7 @@ import { useStoreSelector } from '../../hooks/store';
 import { translateError } from '../../i18n/errors';
 import { billingQueries } from '../../redux/billing-queries';
 import { selectCompany } from '../../redux/selectors/identity';
-import { selectRows } from '../../redux/selectors/tables';
+import { selectActiveMemberCount } from '../../redux/selectors/people';
 import type { QueryError } from '../../redux/server-queries';
 import type { PendingOrder, Plan } from '../../types/subscription';
 
@@ -23,7 +23,7 @@ export interface BillingOverviewQuery {
 export function useBillingOverview(): BillingOverviewQuery {
   const { t } = useTranslation();
   const { planId, expiresAt } = useStoreSelector(selectCompany);
-  const members = useStoreSelector(state => selectRows(state, 'members'));
+  const activeMemberCount = useStoreSelector(selectActiveMemberCount);
   const isFocused = useIsFocused();
   const { data, error, refetch } = billingQueries.useGetBillingOverviewQuery();
   const errorCode = (error as QueryError | undefined)?.code;
@@ -38,9 +38,7 @@ export function useBillingOverview(): BillingOverviewQuery {
   return {
     plans: data?.plans,
     pendingOrder: data?.subscription.pendingOrder ?? null,
-    usedSeatCount:
-      data?.subscription.usedSeatCount ??
-      members.filter(member => member.active).length,
+    usedSeatCount: data?.subscription.usedSeatCount ?? activeMemberCount,
     errorMessage:
       errorCode &&
       (errorCode === 'network'

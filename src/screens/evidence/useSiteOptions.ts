@@ -5,7 +5,7 @@ import { useStoreSelector } from '../../hooks/store';
 import { selectSites } from '../../redux/selectors/sites';
 import { sortBy } from '../../utils/collections';
 
-/** Archived sites come last: their past months can still be reported. */
+/** Archived sites come last: their past work can still be listed and reported. */
 export function useSiteOptions(): Option[] {
   const { t } = useTranslation();
   const sites = useStoreSelector(selectSites);
@@ -14,7 +14,9 @@ export function useSiteOptions(): Option[] {
       sortBy(sites, site => Number(site.archived)).map(site => ({
         value: site.id,
         label: site.name,
-        description: site.archived ? t('reports.archived') : site.addressText,
+        description: site.archived
+          ? t('review.filter.archived')
+          : site.addressText,
       })),
     [sites, t],
   );

@@ -1,7 +1,7 @@
 import { useState, type JSX } from 'react';
-import { FilterButton } from '../../components/buttons/FilterButton';
-import type { Option } from '../../components/inputs/option';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { FilterButton } from '../buttons/FilterButton';
+import type { Option } from './option';
+import { OptionSheet } from '../sheets/OptionSheet';
 
 const ANY_VALUE = '';
 
@@ -9,6 +9,8 @@ export interface OptionFilterProps<TValue extends string> {
   title: string;
   /** Names the option that turns the filter off. */
   anyLabel: string;
+  /** The button's label while the filter is off. Defaults to `title`. */
+  placeholder?: string;
   options: Option<TValue>[];
   value: TValue | undefined;
   onChange: (value: TValue | undefined) => void;
@@ -17,6 +19,7 @@ export interface OptionFilterProps<TValue extends string> {
 export function OptionFilter<TValue extends string>({
   title,
   anyLabel,
+  placeholder = title,
   options,
   value,
   onChange,
@@ -25,7 +28,9 @@ export function OptionFilter<TValue extends string>({
   return (
     <>
       <FilterButton
-        label={options.find(option => option.value === value)?.label ?? title}
+        label={
+          options.find(option => option.value === value)?.label ?? placeholder
+        }
         isActive={value !== undefined}
         onPress={() => setIsOpen(true)}
       />
