@@ -77,6 +77,15 @@ export function listAbsences(
   );
 }
 
+export function listOpenCheckIns(
+  checkIns: readonly CheckIn[],
+  nowMs: number,
+): CheckIn[] {
+  return checkIns.filter(
+    checkIn => !checkIn.outAt && !isForgotten(checkIn, nowMs),
+  );
+}
+
 export function buildSiteStatus(
   site: Site,
   rows: SiteRows,
@@ -89,9 +98,7 @@ export function buildSiteStatus(
     checkIn => -Date.parse(checkIn.inAt),
   );
   const recentShifts = rows.shifts.filter(shift => isRecent(shift.endsAt));
-  const openCheckIns = recentCheckIns.filter(
-    checkIn => !checkIn.outAt && !isForgotten(checkIn, nowMs),
-  );
+  const openCheckIns = listOpenCheckIns(recentCheckIns, nowMs);
   const flaggedCheckIns = recentCheckIns.filter(checkIn =>
     needsAttention(checkIn, nowMs),
   );

@@ -12,6 +12,9 @@ const CACHE_VERSION = 1;
 // redux-persist waits this long for each changed top-level key.
 const WRITE_THROTTLE_MS = 500;
 
+// The length detects a truncated file. A CRC of megabytes would block the UI, without a JIT.
+const getLength = (json: string) => json.length;
+
 export interface CacheStorage {
   persist<TState extends object>(
     key: string,
@@ -50,7 +53,11 @@ export function openCacheStorage(
       const config = {
         key,
         version: CACHE_VERSION,
-        storage: createStorage(openStateFile(store, `${directory}/${key}`)),
+        storage: createStorage(
+          openStateFile(store, `${directory}/${key}`, {
+            computeChecksum: getLength,
+          }),
+        ),
         throttle: WRITE_THROTTLE_MS,
         // With the default timeout, a slow read would be overwritten by the initial state.
         timeout: 0,

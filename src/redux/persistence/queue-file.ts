@@ -20,7 +20,7 @@ export function openQueueFile(files: FileService, memberId: string): QueueFile {
   const file = openStateFile<{ version: number; queue: QueueState }>(
     files.documents,
     getMemberPaths(memberId).queue,
-    KEPT_GENERATION_COUNT,
+    { keptGenerationCount: KEPT_GENERATION_COUNT },
   );
   return {
     async readQueue() {

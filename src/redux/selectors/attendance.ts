@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import {
   isUnconfirmed,
+  isVerifiedOnSite,
   sumWorkedMs,
   type CheckIn,
 } from '../../utils/attendance';
@@ -9,6 +10,7 @@ import { toMoment } from '../../utils/dates';
 import { hasRole, hasSite } from '../../utils/roles';
 import {
   buildSiteStatus,
+  listOpenCheckIns,
   sortWorstFirst,
   type SiteStatus,
 } from '../../utils/site-status';
@@ -113,12 +115,15 @@ export const selectSiteStatuses = createSelector(
   LATEST_RESULTS,
 );
 
-export function selectOnSiteCount(state: RootState, nowMs: number): number {
-  return selectSiteStatuses(state, nowMs).reduce(
-    (count, status) => count + status.onSiteCount,
-    0,
-  );
-}
+/** Unlike `selectSiteStatuses` it reads no tasks, so a submission or a review does not rerun it. */
+export const selectOnSiteCount = createSelector(
+  [selectOwnSites, selectCheckInsBySite, selectNow],
+  (sites, getCheckIns, nowMs) =>
+    sites
+      .flatMap(site => listOpenCheckIns(getCheckIns(site.id), nowMs))
+      .filter(isVerifiedOnSite).length,
+  LATEST_RESULTS,
+);
 
 /** The members who share a site with this one. Deactivated members keep their hours. */
 export const selectSiteColleagues = createSelector(

@@ -1,5 +1,6 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { Task } from '../../types/rows';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Submission, Task } from '../../types/rows';
+import { groupBy } from '../../utils/collections';
 import { getDayRange, isInRange, type TimeRange } from '../../utils/dates';
 import { getTaskProgress, type TaskProgress } from '../../utils/task-status';
 import { splitTodayTasks, type TodayTasks } from '../../utils/today-tasks';
@@ -15,6 +16,13 @@ export const selectSubmissionsByTask = createRowIndex(
   row => row.taskId,
 );
 const selectTasksByAssignee = createRowIndex('tasks', row => row.assigneeId);
+const selectTasksBySite = createRowIndex('tasks', row =>
+  row.deleted ? null : row.siteId,
+);
+const selectSubmissionsBySite = createRowIndex(
+  'submissions',
+  row => row.siteId,
+);
 
 const selectDrafts = (state: RootState) => state.queue.draftsByTaskId;
 
@@ -64,15 +72,62 @@ const selectSiteDayLookup = createSelector(
   LATEST_RESULTS,
 );
 
-export const selectTodayTasks: (
-  state: RootState,
-  filter: TaskFilter,
-  nowMs: number,
-) => TodayTasks = createSelector(
+const selectOwnTodayTasks = createSelector(
   [selectTaskProgressList, selectNow, selectSiteDayLookup],
   splitTodayTasks,
   LATEST_RESULTS,
 );
+
+/** The returned function is memoized, so that a queued action recomputes only its own site. */
+const selectSiteTaskSplitter = createSelector(
+  [selectNow, selectSiteDayLookup],
+  (nowMs, getSiteDay) =>
+    weakMapMemoize(
+      (tasks: readonly Task[], submissions: readonly Submission[]) => {
+        const attempts = groupBy(submissions, row => row.taskId);
+        return splitTodayTasks(
+          tasks.map(task =>
+            getTaskProgress(task, attempts.get(task.id) ?? [], nowMs),
+          ),
+          nowMs,
+          getSiteDay,
+        );
+      },
+    ),
+  LATEST_RESULTS,
+);
+
+const selectTeamTodayTasks = createSelector(
+  [
+    (state: RootState) => selectRows(state, 'sites'),
+    selectTasksBySite,
+    selectSubmissionsBySite,
+    selectSiteTaskSplitter,
+  ],
+  (sites, getTasks, getSubmissions, splitSiteTasks): TodayTasks => {
+    const teamTasks: TodayTasks = { today: [], earlier: [] };
+    for (const { id } of sites) {
+      const { today, earlier } = splitSiteTasks(
+        getTasks(id),
+        getSubmissions(id),
+      );
+      teamTasks.today.push(...today);
+      teamTasks.earlier.push(...earlier);
+    }
+    return teamTasks;
+  },
+  LATEST_RESULTS,
+);
+
+export function selectTodayTasks(
+  state: RootState,
+  filter: TaskFilter,
+  nowMs: number,
+): TodayTasks {
+  return filter === 'mine'
+    ? selectOwnTodayTasks(state, filter, nowMs)
+    : selectTeamTodayTasks(state, filter, nowMs);
+}
 
 export const selectTasksDueIn = createSelector(
   [

@@ -6,7 +6,7 @@ const FILE_NAME_PATTERN = /^(\d+)\.state$/;
 
 /**
  * A JSON value that survives a crash during a write. Each write goes to a new
- * file, `<generation>.state`, holding a CRC-32 line and then the JSON. Earlier
+ * file, `<generation>.state`, holding a checksum line and then the JSON. Earlier
  * generations are kept, up to `keptGenerationCount` in all.
  */
 export interface StateFile<TValue> {
@@ -21,15 +21,20 @@ export interface StateFile<TValue> {
   write(value: TValue): Promise<void>;
 }
 
-function encodeJson(json: string): string {
-  return `${CRC32.str(json)}\n${json}`;
+export interface StateFileOptions {
+  keptGenerationCount?: number;
+  computeChecksum?: (json: string) => number;
 }
 
 export function openStateFile<TValue>(
   store: FileStore,
   directory: string,
-  keptGenerationCount = 2,
+  {
+    keptGenerationCount = 2,
+    computeChecksum = CRC32.str,
+  }: StateFileOptions = {},
 ): StateFile<TValue> {
+  const encodeJson = (json: string) => `${computeChecksum(json)}\n${json}`;
   const runExclusively = pLimit(1);
   const getPath = (generation: number) => `${directory}/${generation}.state`;
   let currentGeneration = 0;
