@@ -71,7 +71,7 @@ def build_placeholder_actor(role: Role) -> Actor:
     Execute that query with a real actor's `_asdict()`. Building it costs more than running it.
     """
     parameters: dict[str, Any] = {name: bindparam(name) for name in Actor._fields}
-    return Actor(**parameters | {"role": role})
+    return Actor(**parameters)._replace(role=role)
 
 
 # A restore from a dump changes the table's OID, and one from a base backup restarts PostgreSQL.

@@ -85,7 +85,7 @@ class Batch:
         for model, rows in self._new_rows.items():
             for row in rows:
                 self.write.stamp_row(row)
-            table = inspect(model).local_table
+            table = model.metadata.tables[model.__tablename__]
             names = table.columns.keys()
             values = [{name: getattr(row, name) for name in names} for row in rows]
             await self.write.session.execute(insert(table), values)
