@@ -1,49 +1,23 @@
 """Tests share one migrated database per process; each test creates its own companies."""
 
 import asyncio
-import os
 from contextlib import aclosing
-from pathlib import Path
 from uuid import uuid4
 
 import httpx
 import pytest
-from alembic import command
-from alembic.config import Config
-from sqlalchemy import NullPool, make_url, text
-from sqlalchemy.ext.asyncio import create_async_engine
+import uvicorn
 
 from siteattest.app import create_app
-from siteattest.settings import Settings
 from tests.factories import Factory
-
-SERVER_DIRECTORY = Path(__file__).parent.parent
-
-
-async def execute_admin_statement(settings, statement):
-    url = settings.asyncpg_url.set(database="postgres")
-    engine = create_async_engine(url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
-    async with engine.connect() as connection:
-        await connection.execute(text(statement))
+from tests.support.database import open_temporary_database
+from tests.support.scenario_store import ScenarioStore
 
 
 @pytest.fixture(scope="session")
 async def settings(tmp_path_factory):
-    name = f"siteattest_test_{uuid4().hex[:12]}"
-    base_url = make_url(os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432"))
-    settings = Settings(
-        environment="development",
-        database_url=base_url.set(database=name).render_as_string(hide_password=False),
-        database_pool_size=5,
-        redis_prefix=name,
-        photo_directory=tmp_path_factory.mktemp("photos"),
-        smtp_security="none",
-    )
-    await execute_admin_statement(settings, f"CREATE DATABASE {name}")
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
-    await asyncio.to_thread(command.upgrade, config, "head")
-    yield settings
-    await execute_admin_statement(settings, f"DROP DATABASE {name} WITH (FORCE)")
+    async with open_temporary_database(tmp_path_factory.mktemp("photos")) as settings:
+        yield settings
 
 
 @pytest.fixture(scope="session")
@@ -51,6 +25,17 @@ async def app(settings):
     app = create_app(settings)
     async with aclosing(app.state.resources):
         yield app
+
+
+@pytest.fixture(scope="module")
+async def server_url(app):
+    server = uvicorn.Server(uvicorn.Config(app, port=0, lifespan="off", log_level="warning"))
+    serving = asyncio.create_task(server.serve())
+    while not server.started:  # noqa: ASYNC110 (uvicorn exposes only this flag)
+        await asyncio.sleep(0.01)
+    yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
+    server.should_exit = True
+    await serving
 
 
 @pytest.fixture
@@ -79,6 +64,13 @@ async def team(factory):
 @pytest.fixture
 async def other_team(factory):
     return await factory.create_team()
+
+
+@pytest.fixture
+async def scenario_store(factory):
+    store = ScenarioStore(factory)
+    yield store
+    await store.delete_companies()
 
 
 @pytest.fixture

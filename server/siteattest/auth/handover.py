@@ -44,10 +44,10 @@ def build_handover_url(
     settings: Settings, destination: Destination, language: Language, **parameters: str
 ) -> str:
     query = urlencode(parameters | {"language": language})
-    return f"{settings.public_url.rstrip('/')}/open/{destination}?{query}"
+    return f"{settings.public_url}/open/{destination}?{query}"
 
 
-@router.get("/open/{destination}", include_in_schema=False)
+@router.get("/open/{destination}", response_class=HTMLResponse)
 async def render_handover_page(
     destination: Destination,
     code: Annotated[str, Query(pattern=f"^[{CODE_ALPHABET}]{{{CODE_LENGTH}}}$")],

@@ -26,6 +26,7 @@ async def reassign_member_work(write: MemberWrite, member: Member, successor: Me
         TaskSeries: TaskSeries.next_expansion_at.is_not(None),
         ShiftSeries: ShiftSeries.next_expansion_at.is_not(None),
     }
+    has_moved_work = False
     for model, condition in filters_by_model.items():
         query = select(model).where(
             model.member_id == member.id, write.actor.build_site_filter(model.site_id), condition
@@ -33,6 +34,8 @@ async def reassign_member_work(write: MemberWrite, member: Member, successor: Me
         field_name = "assignee_id" if model is Task else "member_id"
         for row in cast(Iterable[Occurrence | Series], await write.session.scalars(query)):
             await merge_schedule_fields(write, row, {field_name: successor.id}, write.now)
+            has_moved_work = True
             if not successor.has_site(row.site_id):
                 successor.set_site_ids({*successor.site_ids, row.site_id})
-    await refresh_member_schedules(write, {member.id, successor.id})
+    if has_moved_work:
+        await refresh_member_schedules(write, {member.id, successor.id})

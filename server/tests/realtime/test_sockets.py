@@ -1,19 +1,5 @@
-import asyncio
-
 import pytest
 import socketio
-import uvicorn
-
-
-@pytest.fixture(scope="module")
-async def server_url(app):
-    server = uvicorn.Server(uvicorn.Config(app, port=0, lifespan="off", log_level="warning"))
-    serving = asyncio.create_task(server.serve())
-    while not server.started:  # noqa: ASYNC110 (uvicorn exposes only this flag)
-        await asyncio.sleep(0.01)
-    yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
-    server.should_exit = True
-    await serving
 
 
 async def test_reviewers_socket_receives_a_new_submission(server_url, factory, team):

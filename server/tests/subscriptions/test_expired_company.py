@@ -6,14 +6,11 @@ from uuid import uuid4
 
 import pytest
 
-from siteattest.app import create_app
 from siteattest.auth.access import SubscriptionExpiredError
 from siteattest.auth.actor import load_actor
 from siteattest.clock import get_now
-from siteattest.settings import Settings
-from siteattest.sync.registry import OPERATIONS
-from siteattest.sync.schemas import get_type_tag
 from tests.subscriptions.builders import expire_trial
+from tests.support.api_schema import OPERATION_TYPES, ROUTES
 
 EXEMPT_ROUTES = {
     # Purchasing.
@@ -50,18 +47,11 @@ class CurrentTimePayload:
         return get_now()
 
 
-def list_write_routes():
-    paths = create_app(Settings(environment="development")).openapi()["paths"]
-    return {
-        operation["operationId"]: (method, path)
-        for path, operations in paths.items()
-        for method, operation in operations.items()
-        if method != "get" and "security" in operation
-    }
-
-
-WRITE_ROUTES = list_write_routes()
-OPERATION_TYPES = {get_type_tag(operation_type): operation_type for operation_type in OPERATIONS}
+WRITE_ROUTES = {
+    name: (route["method"], route["path"])
+    for name, route in ROUTES.items()
+    if route["method"] != "GET" and "security" in route
+}
 
 
 @pytest.fixture
