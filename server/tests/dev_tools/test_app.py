@@ -1,11 +1,12 @@
 import pytest
 
 from dev.app import create_dev_app
+from tests.test_settings import PRODUCTION_VALUES
 
 
 def test_dev_app_refuses_to_start_in_production(monkeypatch):
-    monkeypatch.setenv("ENVIRONMENT", "production")
-    monkeypatch.setenv("SECRET_KEY", "k" * 32)
+    for name, value in PRODUCTION_VALUES.items():
+        monkeypatch.setenv(name.upper(), value)
 
     with pytest.raises(RuntimeError, match="ENVIRONMENT must be development"):
         create_dev_app()
