@@ -38,7 +38,6 @@ const MISSING_FEATURES: [owner: object, names: string[]][] = [
   [Array.prototype, ['toSorted']],
   [Map, ['groupBy']],
   [Object, ['groupBy']],
-  [Promise, ['try']],
   [
     // The prototype of every built-in iterator.
     Object.getPrototypeOf(Object.getPrototypeOf([].values())),

@@ -7,6 +7,7 @@ from fastapi.exceptions import RequestValidationError
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 import siteattest.models  # noqa: F401
+from siteattest.access_log import install_access_log_filter
 from siteattest.errors import DomainError, handle_domain_error, handle_validation_error
 from siteattest.realtime.sockets import register_socket_handlers
 from siteattest.resources import Resources
@@ -18,6 +19,7 @@ MAX_BODY_BYTES = 5 * 1024 * 1024
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     """The ASGI factory: `uvicorn --factory siteattest.app:create_app`."""
+    install_access_log_filter()
     resources = Resources(settings or Settings())
 
     @asynccontextmanager
