@@ -15,7 +15,8 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-TIME_ZONES = frozenset(available_timezones())
+# The omitted names are files in a zone directory, but no place that a phone knows.
+TIME_ZONES = frozenset(available_timezones() - {"Factory", "localtime"})
 
 
 class Schema(BaseModel):
