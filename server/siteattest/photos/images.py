@@ -1,5 +1,6 @@
 """JPEG validation and rendering. These functions block: call them in a thread."""
 
+from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
 
@@ -32,7 +33,10 @@ def render_jpeg(path: Path, max_edge_px: int = MAX_EDGE_PX) -> bytes:
     """Return the image upright and without metadata, so without any EXIF location."""
     with Image.open(path) as image:
         image.thumbnail((max_edge_px, max_edge_px))
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        # Pillow raises unrelated exception types for malformed EXIF tags. The pixels are intact.
+        with suppress(Exception):
+            ImageOps.exif_transpose(image, in_place=True)
+        upright_image = image.convert("RGB")
     upright_image.info.clear()
     output = BytesIO()
     upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
