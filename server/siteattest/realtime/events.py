@@ -64,7 +64,8 @@ async def emit_event(
     rooms = [get_room_name(company_id, session_id) for session_id in session_ids]
     if rooms:
         payload = {"ids": [str(row_id) for row_id in event.ids]}
-        await resources.socket_server.emit(name, payload, to=rooms)
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+            await resources.socket_server.emit(name, payload, to=rooms)
 
 
 async def publish_events(
@@ -72,8 +73,7 @@ async def publish_events(
 ) -> None:
     """Never raises: the write has committed, and phones also pull on a timer."""
     try:
-        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            for name, event in events.items():
-                await emit_event(resources, company_id, revision, name, event)
+        for name, event in events.items():
+            await emit_event(resources, company_id, revision, name, event)
     except Exception:
         logger.exception("Failed to publish events for company_id %s", company_id)
