@@ -3,7 +3,7 @@
 from hashlib import sha256
 
 import pytest
-from hypothesis import given, note
+from hypothesis import example, given, note
 from hypothesis import strategies as st
 from PIL import Image
 
@@ -118,6 +118,8 @@ async def test_malformed_token_returns_401(http, token):
 
 @pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @limit_examples(40)
+# A text tag with the type of a number, which Pillow reads but cannot write back.
+@example(changes={65: 3})
 @given(changes=st.dictionaries(st.integers(2, 400), st.integers(0, 255), min_size=1, max_size=3))
 async def test_damaged_jpeg_is_refused_or_can_be_downloaded(http, scenario_store, changes):
     scenario = await scenario_store.get_unchanged_scenario()
