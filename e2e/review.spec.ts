@@ -21,6 +21,11 @@ async function openViewer(phone: Phone, title: string) {
   await phone.getByRole('button', { name: `Photo of ${title}` }).click();
 }
 
+async function getPhotoWidth(phone: Phone) {
+  const photo = phone.getByRole('img', { name: 'Photo 1 of 2', exact: true });
+  return (await photo.boundingBox())!.width;
+}
+
 async function listTaskStatuses(company: TestCompany) {
   const { tasks = [] } = await company.owner.pullRows();
   return Object.fromEntries(tasks.map(task => [task.title, task.status]));
@@ -197,4 +202,37 @@ test('offline, the reviewer swipes through the prefetched photos', async ({
     exact: true,
   });
   await expect(secondPhoto).toHaveAttribute('aria-busy', 'false');
+});
+
+test('a double tap zooms the photo', async ({ company, openPhone }) => {
+  await addSubmissions(company, 'Lobby');
+  const phone = await openPhone(company.supervisor);
+  await openViewer(phone, 'Lobby');
+  const initialWidth = await getPhotoWidth(phone);
+
+  await phone.mouse.dblclick(195, 300, { delay: 20 });
+
+  await expect.poll(() => getPhotoWidth(phone)).toBeCloseTo(initialWidth * 2.5);
+});
+
+test('a pinch zooms the photo', async ({ company, openPhone }) => {
+  await addSubmissions(company, 'Lobby');
+  const phone = await openPhone(company.supervisor, { hasTouch: true });
+  await openViewer(phone, 'Lobby');
+  const initialWidth = await getPhotoWidth(phone);
+  const session = await phone.context().newCDPSession(phone);
+
+  for (const offset of [30, 50, 70, 90, 110, 130]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 30 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: 195 - offset, y: 300 },
+        { x: 195 + offset, y: 300 },
+      ],
+    });
+  }
+
+  await expect
+    .poll(() => getPhotoWidth(phone))
+    .toBeGreaterThan(initialWidth * 1.5);
 });

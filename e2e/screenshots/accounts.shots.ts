@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 import { getButton, getField, readCode } from '../support/accounts';
+import { setSubscriptionStatus } from '../support/billing';
 import { createCompany } from '../support/company';
 import { getAppLink, readMail } from '../support/mail';
 import { createEmail } from '../support/member';
 import type { Phone } from '../support/phone';
-import { capture, test } from '../support/screenshots';
+import { capture, captureQueryStates, test } from '../support/screenshots';
+import { openTab } from '../support/steps';
 
 /** Taps the button whose name starts with `label`. */
 function tapButton(phone: Phone, label: string) {
@@ -14,7 +16,7 @@ function tapButton(phone: Phone, label: string) {
 }
 
 async function openSettings(phone: Phone, t: TFunction) {
-  await phone.getByRole('tab', { name: t('navigation.tabs.settings') }).click();
+  await openTab(phone, t('navigation.tabs.settings'));
 }
 
 test('sign-in and sign-up', async ({ openPhone, t }) => {
@@ -161,4 +163,46 @@ test('restricted states', async ({ company, openPhone, t }) => {
   await openSettings(phone, t);
   await tapButton(phone, t('settings.account.title'));
   await capture(phone, 'settings-account-offline');
+});
+
+test('sign-in offline', async ({ openPhone, t }) => {
+  const phone = await openPhone(undefined, {
+    device: { isAirplaneMode: true },
+  });
+  await getField(phone, t('auth.fields.email')).fill('ana@example.com');
+  await tapButton(phone, t('auth.signIn.sendLink'));
+  await capture(phone, 'auth-sign-in-offline');
+});
+
+test('people and account without an answer', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const phone = await openPhone(company.manager);
+  await captureQueryStates(
+    phone,
+    'settings-account',
+    '**/account',
+    async () => {
+      await openSettings(phone, t);
+      await tapButton(phone, t('settings.account.title'));
+    },
+  );
+  await tapButton(phone, t('common.back'));
+  await captureQueryStates(phone, 'people', '**/people', () =>
+    tapButton(phone, t('people.title')),
+  );
+  await phone.setAirplaneMode(true);
+  await capture(phone, 'people-offline');
+});
+
+test('people while read-only', async ({ company, openPhone, t }) => {
+  await setSubscriptionStatus(company, 'expired');
+  const phone = await openPhone(company.manager);
+  await openSettings(phone, t);
+  await tapButton(phone, t('people.title'));
+  await capture(phone, 'people-read-only');
+  await getButton(phone, /Dana Kowalski/).click();
+  await capture(phone, 'people-member-read-only');
 });

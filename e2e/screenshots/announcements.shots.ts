@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
+import { setSubscriptionStatus } from '../support/billing';
 import type { Phone } from '../support/phone';
-import { capture, test } from '../support/screenshots';
+import { capture, captureQueryStates, test } from '../support/screenshots';
+import { openTab } from '../support/steps';
 
 function openFeed(phone: Phone, t: TFunction) {
-  return phone
-    .getByRole('tab', { name: t('navigation.tabs.announcements') })
-    .click();
+  return openTab(phone, t('navigation.tabs.announcements'));
 }
 
 function openNewestAnnouncement(phone: Phone) {
@@ -61,4 +61,22 @@ test('composing offline', async ({ company, openPhone, t }) => {
   await capture(phone, 'announcements-composer-offline');
   await sendButton.click();
   await capture(phone, 'announcements-queued');
+});
+
+test('receipts without an answer', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('owner');
+  await openFeed(phone, t);
+  await phone.route('**/sync/push', route => route.abort());
+  await captureQueryStates(phone, 'announcements-receipts', '**/reads', () =>
+    openNewestAnnouncement(phone),
+  );
+});
+
+test('read-only feed and a stale link', async ({ company, openPhone, t }) => {
+  await setSubscriptionStatus(company, 'expired');
+  const phone = await openPhone(company.manager);
+  await openFeed(phone, t);
+  await capture(phone, 'announcements-read-only');
+  await phone.openLink(`siteattest://announcements/${company.id}`);
+  await capture(phone, 'announcements-not-found');
 });

@@ -1,22 +1,24 @@
 import type { TFunction } from 'i18next';
+import { getButton } from '../support/accounts';
+import { setSubscriptionStatus } from '../support/billing';
 import type { Phone } from '../support/phone';
-import { capture, expect, test } from '../support/screenshots';
+import {
+  capture,
+  captureQueryStates,
+  expect,
+  test,
+} from '../support/screenshots';
+import { openTab, pressButton, selectOption } from '../support/steps';
 
 const LONG_TITLE =
   'Second-floor kitchen, pantry and the corridor to the loading bay';
 
 async function openQueue(phone: Phone, t: TFunction) {
-  await phone.getByRole('tab', { name: t('navigation.tabs.review') }).click();
+  await openTab(phone, t('navigation.tabs.review'));
 }
 
 async function openHistory(phone: Phone, t: TFunction) {
-  await phone
-    .getByRole('radio', { name: t('review.segments.history') })
-    .click();
-}
-
-function getButton(phone: Phone, name: string) {
-  return phone.getByRole('button', { name, exact: true });
+  await selectOption(phone, t('review.segments.history'));
 }
 
 function getRows(phone: Phone, t: TFunction) {
@@ -51,11 +53,9 @@ test('filtered history and detail', async ({ openDemoPhone, t }) => {
   await openQueue(phone, t);
   await openHistory(phone, t);
   await getButton(phone, t('review.filter.date')).click();
-  await phone
-    .getByRole('radio', { name: t('review.filter.presets.lastMonth') })
-    .click();
+  await selectOption(phone, t('review.filter.presets.lastMonth'));
   await getButton(phone, t('review.filter.status')).click();
-  await phone.getByRole('radio', { name: t('review.status.rejected') }).click();
+  await selectOption(phone, t('review.status.rejected'));
   await capture(phone, 'review-history-filtered');
 
   await getRows(phone, t).first().click();
@@ -69,7 +69,7 @@ test('filtered history and detail', async ({ openDemoPhone, t }) => {
 
 test('own submissions offline', async ({ openDemoPhone, t }) => {
   const phone = await openDemoPhone('staff');
-  await phone.getByRole('tab', { name: t('navigation.tabs.settings') }).click();
+  await openTab(phone, t('navigation.tabs.settings'));
   await phone.setAirplaneMode(true);
   await phone.getByRole('button', { name: t('review.history.mine') }).click();
   await capture(phone, 'review-mine-offline');
@@ -106,6 +106,12 @@ test('flagged resubmission', async ({ company, openPhone, t }) => {
   await getRows(phone, t).click();
   await capture(phone, 'review-flagged-viewer');
 
+  await getButton(phone, t('review.viewer.expandPhoto')).click();
+  await capture(phone, 'review-enlarged');
+  await phone.mouse.dblclick(180, 300, { delay: 20 });
+  await capture(phone, 'review-zoomed');
+  await getButton(phone, t('review.viewer.showDetails')).click();
+
   await getButton(phone, t('review.context.open')).click();
   await capture(phone, 'review-context');
 
@@ -138,8 +144,47 @@ test('superseded decision and read-only queue', async ({
   await expect(phone.getByText(t('review.queue.dismiss'))).toBeVisible();
   await capture(phone, 'review-superseded');
 
-  await company.owner.api.post('/dev/subscription', { status: 'expired' });
+  await setSubscriptionStatus(company, 'expired');
+  await expect(
+    phone.getByText(t('subscription.notice.readOnly')).last(),
+  ).toBeVisible();
+  await capture(phone, 'review-queue-read-only');
   await getRows(phone, t).click();
   await expect(phone.getByText(t('review.viewer.readOnly'))).toBeVisible();
   await capture(phone, 'review-read-only');
+});
+
+test('approval in the viewer', async ({ openDemoPhone, t }) => {
+  const phone = await openDemoPhone('supervisor');
+  await openQueue(phone, t);
+  await phone.route('**/sync/push', route => route.abort());
+  await getRows(phone, t).first().click();
+  await getButton(phone, t('review.approve')).click();
+  await capture(phone, 'review-approved');
+});
+
+test('history without an answer', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.supervisor);
+  await openQueue(phone, t);
+  await captureQueryStates(phone, 'review-history', '**/evidence*', () =>
+    openHistory(phone, t),
+  );
+  await phone.setAirplaneMode(true);
+  await capture(phone, 'review-history-offline');
+});
+
+test('no matches and detail offline', async ({ company, openPhone, t }) => {
+  await company.addSubmission(await company.addTask({ title: LONG_TITLE }));
+  const phone = await openPhone(company.supervisor);
+  await openQueue(phone, t);
+  await openHistory(phone, t);
+  await getButton(phone, t('review.filter.status')).click();
+  await selectOption(phone, t('review.status.rejected'));
+  await capture(phone, 'review-history-no-matches');
+
+  await pressButton(phone, t('review.filter.clear'));
+  await getRows(phone, t).waitFor();
+  await phone.setAirplaneMode(true);
+  await getRows(phone, t).click();
+  await capture(phone, 'review-detail-offline');
 });

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import { createNewOwner, setSubscriptionStatus } from '../support/billing';
 import type { Phone } from '../support/phone';
-import { capture, test } from '../support/screenshots';
+import { capture, captureQueryStates, test } from '../support/screenshots';
+import { openTab, pressButton } from '../support/steps';
 
 async function openSubscription(phone: Phone, t: TFunction) {
-  await phone.getByRole('tab', { name: t('navigation.tabs.settings') }).click();
+  await openTab(phone, t('navigation.tabs.settings'));
   await phone
     .getByRole('button', { name: new RegExp(`^${t('subscription.title')}`) })
     .click();
@@ -12,7 +13,7 @@ async function openSubscription(phone: Phone, t: TFunction) {
 
 test('Settings card', async ({ company, openPhone, t }) => {
   const phone = await openPhone(company.owner);
-  await phone.getByRole('tab', { name: t('navigation.tabs.settings') }).click();
+  await openTab(phone, t('navigation.tabs.settings'));
   await capture(phone, 'subscription-card');
 });
 
@@ -33,6 +34,8 @@ test('trial and checkout', async ({ company, openPhone, t }) => {
     .click();
   await phone.getByText(t('subscription.order.pending')).waitFor();
   await capture(phone, 'subscription-pending');
+  await pressButton(phone, t('subscription.order.cancel'));
+  await capture(phone, 'subscription-cancel-order');
 });
 
 test('active plan', async ({ openDemoPhone, t }) => {
@@ -59,4 +62,11 @@ test('expired', async ({ company, openPhone }) => {
 
 test('set-up list', async ({ openPhone }) => {
   await capture(await openPhone(await createNewOwner()), 'subscription-setup');
+});
+
+test('plans without an answer', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.owner);
+  await captureQueryStates(phone, 'subscription', '**/subscription', () =>
+    openSubscription(phone, t),
+  );
 });

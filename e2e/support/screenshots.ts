@@ -8,6 +8,7 @@ import { test as baseTest, expect } from './fixtures';
 import { buildFontScaleCss } from './font-scale';
 import { signInDemoMember } from './member';
 import type { Phone } from './phone';
+import { holdRequests, refuseRoute } from './steps';
 
 const IDLE_DURATION_MS = 500;
 const IDLE_TIMEOUT_MS = 8000;
@@ -112,6 +113,21 @@ export async function capture(page: Page, name: string): Promise<void> {
       project.metadata.fontScale,
     );
   }
+}
+
+/** Captures `<name>-loading` and `<name>-error` of a screen that requests `url`. */
+export async function captureQueryStates(
+  phone: Phone,
+  name: string,
+  url: string,
+  openScreen: () => Promise<unknown>,
+): Promise<void> {
+  const { failRequests } = await holdRequests(phone, url);
+  await openScreen();
+  await capture(phone, `${name}-loading`);
+  await phone.route(url, route => refuseRoute(route, 429));
+  await failRequests();
+  await capture(phone, `${name}-error`);
 }
 
 export { expect };

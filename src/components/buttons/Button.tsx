@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  regular: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
+  regular: { minHeight: sizes.control, paddingHorizontal: spacing.md },
   compact: { paddingHorizontal: spacing.lg },
   text: { paddingHorizontal: spacing.xs },
   bordered: { borderWidth: 1 },

@@ -58,7 +58,7 @@ export function CodeField({
         type="alphanumeric"
         autoFocus={autoFocus}
         hideStick={isMotionReduced}
-        focusColor={colors.success}
+        focusColor={error ? colors.danger : colors.success}
         textProps={{ maxFontSizeMultiplier: 1.2 }}
         textInputProps={{
           'aria-label': label,

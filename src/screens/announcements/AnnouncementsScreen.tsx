@@ -4,13 +4,13 @@ import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
-import { Notice } from '../../components/indicators/Notice';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
 import { EmptyState } from '../../components/states/EmptyState';
 import { SkeletonList } from '../../components/states/SkeletonList';
 import { CacheGate } from '../../containers/CacheGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { TabScreen } from '../../containers/TabScreen';
 import { useStoreSelector } from '../../hooks/store';
 import { useCanManage } from '../../hooks/useCanManage';
@@ -77,18 +77,10 @@ export function AnnouncementsScreen(): JSX.Element {
   const footer = olderPage && (
     <View style={styles.footer}>
       {olderPage.isFetching && <SkeletonList rowCount={1} />}
-      {olderPage.errorMessage && (
-        <Notice
-          tone="warning"
-          message={
-            olderPage.isOffline
-              ? t('announcements.olderOffline')
-              : olderPage.errorMessage
-          }
-          actionLabel={t('common.retry')}
-          onPress={olderPage.refetch}
-        />
-      )}
+      <QueryNotice
+        query={olderPage}
+        offlineMessage={t('announcements.olderOffline')}
+      />
     </View>
   );
 

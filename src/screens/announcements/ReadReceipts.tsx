@@ -10,6 +10,7 @@ import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
 import { SkeletonList } from '../../components/states/SkeletonList';
 import { Typography } from '../../components/text/Typography';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { useStoreSelector } from '../../hooks/store';
 import type { ServerQuery } from '../../hooks/useServerQuery';
 import { selectTable } from '../../redux/selectors/tables';
@@ -28,15 +29,9 @@ export function ReadReceipts({ query }: ReadReceiptsProps): JSX.Element {
 
   if (!query.data) {
     return query.errorMessage ? (
-      <Notice
-        tone="warning"
-        message={
-          query.isOffline
-            ? t('announcements.receipts.offline')
-            : query.errorMessage
-        }
-        actionLabel={t('common.retry')}
-        onPress={query.refetch}
+      <QueryNotice
+        query={query}
+        offlineMessage={t('announcements.receipts.offline')}
       />
     ) : (
       <SkeletonList rowCount={2} />

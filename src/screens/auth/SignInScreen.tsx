@@ -151,6 +151,10 @@ const styles = StyleSheet.create({
   },
   name: { marginTop: spacing.md },
   submit: { marginTop: spacing.xs },
-  newcomers: { flexGrow: 1, justifyContent: 'flex-end' },
+  newcomers: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.sm,
+  },
   trial: { justifyContent: 'center' },
 });

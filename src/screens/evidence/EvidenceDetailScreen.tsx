@@ -1,9 +1,8 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
-import { ErrorState } from '../../components/states/ErrorState';
-import { SkeletonList } from '../../components/states/SkeletonList';
+import { QueryGate } from '../../containers/QueryGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreSelector } from '../../hooks/store';
 import { useServerQuery } from '../../hooks/useServerQuery';
@@ -17,30 +16,22 @@ export function EvidenceDetailScreen({
 }: RouteProps<'EvidenceDetail'>): JSX.Element {
   const { taskId } = route.params;
   const { t } = useTranslation();
-  const { data, isOffline, errorMessage, refetch } = useServerQuery(
-    '/evidence/tasks/{task_id}',
-    { path: { task_id: taskId } },
-  );
+  const query = useServerQuery('/evidence/tasks/{task_id}', {
+    path: { task_id: taskId },
+  });
   const cachedAttempts = useStoreSelector(state =>
     selectCachedAttempts(state, taskId),
   );
-  const attempts = data ?? cachedAttempts;
+  const attempts = query.data ?? cachedAttempts;
   const [latestAttempt] = attempts;
 
   if (!latestAttempt) {
     return (
       <StackScreen title={t('review.detail.title')} isScrollable>
-        {errorMessage ? (
-          <ErrorState
-            isOffline={isOffline}
-            message={
-              isOffline ? t('review.detail.offlineMissing') : errorMessage
-            }
-            onRetry={refetch}
-          />
-        ) : (
-          <SkeletonList />
-        )}
+        <QueryGate
+          query={query}
+          offlineMessage={t('review.detail.offlineMissing')}
+        />
       </StackScreen>
     );
   }
@@ -49,18 +40,14 @@ export function EvidenceDetailScreen({
     <StackScreen
       title={t('review.detail.title')}
       isScrollable
-      onRefresh={refetch}
+      onRefresh={query.refetch}
     >
       <Stack gap="md">
         <TaskHeading entry={latestAttempt} />
-        {errorMessage && (
-          <Notice
-            tone={isOffline ? 'neutral' : 'danger'}
-            message={isOffline ? t('review.detail.offline') : errorMessage}
-            actionLabel={t('common.retry')}
-            onPress={refetch}
-          />
-        )}
+        <QueryNotice
+          query={query}
+          offlineMessage={t('review.detail.offline')}
+        />
         {attempts.map((attempt, index) => (
           <AttemptRecord
             key={attempt.id}

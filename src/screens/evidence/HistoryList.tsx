@@ -1,11 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo, useState, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
 import { SkeletonList } from '../../components/states/SkeletonList';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { spacing } from '../../themes/tokens';
 import type { EvidenceFilter } from '../../utils/evidence-filter';
 import { FilterRow } from './FilterRow';
@@ -35,13 +34,7 @@ export function HistoryList({
 
   // It is repeated at the end, where a page that failed to load would have been.
   const failureNotice = entries.length > 0 && (isOffline || errorMessage) && (
-    <Notice
-      tone={isOffline ? 'neutral' : 'danger'}
-      icon={isOffline ? CloudOff : undefined}
-      message={isOffline ? t('review.history.offline') : (errorMessage ?? '')}
-      actionLabel={t('common.retry')}
-      onPress={history.refresh}
-    />
+    <QueryNotice query={history} offlineMessage={t('review.history.offline')} />
   );
 
   return (
@@ -57,7 +50,7 @@ export function HistoryList({
       )}
       onEndReached={history.loadNextPage}
       onEndReachedThreshold={1}
-      onRefresh={history.refresh}
+      onRefresh={history.refetch}
       isRefreshing={history.isRefreshing}
       ListHeaderComponent={
         <Stack gap="sm">

@@ -1,8 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
-import { SkeletonList } from '../../components/states/SkeletonList';
+import { QueryGate } from '../../containers/QueryGate';
 import type { EvidenceHistory } from './useEvidenceHistory';
 
 export interface HistoryPlaceholderProps {
@@ -13,20 +12,18 @@ export interface HistoryPlaceholderProps {
 
 /** Says why the history has no rows. */
 export function HistoryPlaceholder({
-  history: { entries, isOffline, errorMessage, refresh },
+  history,
   isFiltered,
   onClearFilters,
 }: HistoryPlaceholderProps): JSX.Element {
   const { t } = useTranslation();
-  if (isOffline) {
-    const message = t('review.history.offlineEmpty');
-    return <ErrorState isOffline message={message} onRetry={refresh} />;
-  }
-  if (errorMessage) {
-    return <ErrorState message={errorMessage} onRetry={refresh} />;
-  }
-  if (!entries) {
-    return <SkeletonList />;
+  if (!history.entries || history.isOffline || history.errorMessage) {
+    return (
+      <QueryGate
+        query={{ ...history, data: undefined }}
+        offlineMessage={t('review.history.offlineEmpty')}
+      />
+    );
   }
   return isFiltered ? (
     <EmptyState

@@ -17,7 +17,7 @@ export interface EvidenceHistory {
   hasNextPage: boolean;
   isRefreshing: boolean;
   loadNextPage: () => void;
-  refresh: () => void;
+  refetch: () => void;
 }
 
 export function useEvidenceHistory(filter: EvidenceFilter): EvidenceHistory {
@@ -65,7 +65,7 @@ export function useEvidenceHistory(filter: EvidenceFilter): EvidenceHistory {
     fetchNextPage,
   ]);
 
-  async function refresh(): Promise<void> {
+  async function refetch(): Promise<void> {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
@@ -78,6 +78,6 @@ export function useEvidenceHistory(filter: EvidenceFilter): EvidenceHistory {
     hasNextPage,
     isRefreshing,
     loadNextPage: () => setEndReachedEntryId(lastEntryId),
-    refresh,
+    refetch,
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Card } from '../../components/cards/Card';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Typography } from '../../components/text/Typography';
 import { useServices } from '../../hooks/contexts';
 import { useStoreSelector } from '../../hooks/store';
@@ -40,11 +41,7 @@ export function InviteCodeCard({ invite }: InviteCodeCardProps): JSX.Element {
       <Typography variant="title" selectable style={styles.code}>
         {code}
       </Typography>
-      {shareCode.errorMessage && (
-        <Typography variant="caption" color="danger" role="alert">
-          {shareCode.errorMessage}
-        </Typography>
-      )}
+      <ErrorNotice message={shareCode.errorMessage} />
     </Card>
   );
 }

@@ -9,26 +9,28 @@ import { FormMultiSelectField } from '../../components/forms/FormMultiSelectFiel
 import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Stack } from '../../components/layout/Stack';
-import { AccountActionNotice } from '../../containers/AccountActionNotice';
 import { DiscardGuard } from '../../containers/DiscardGuard';
 import { StackScreen } from '../../containers/StackScreen';
+import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useMemberRuntime } from '../../hooks/contexts';
 import { useStoreSelector } from '../../hooks/store';
 import { useAccountAction } from '../../hooks/useAccountAction';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { selectSiteOptions } from '../../redux/selectors/sites';
 import type { Schemas } from '../../types/rows';
 import { extractEmails } from '../../utils/emails';
 import { EMAIL_INPUT_PROPS } from '../auth/account-fields';
 import { buildInviteSchema } from './invite-schema';
 import { InviteResult } from './InviteResult';
+import { SeatActionNotice } from './SeatActionNotice';
 import { SeatCard } from './SeatCard';
-import { SeatLimitNotice } from './SeatLimitNotice';
 import { useRoleOptions } from './useMemberOptions';
 import { usePeople } from './usePeople';
 
 export function InviteScreen(): JSX.Element {
   const { t } = useTranslation();
   const { engine } = useMemberRuntime();
+  const isReadOnly = useIsReadOnly();
   const people = usePeople();
   const roleOptions = useRoleOptions();
   const siteOptions = useStoreSelector(selectSiteOptions);
@@ -58,11 +60,7 @@ export function InviteScreen(): JSX.Element {
 
   const footer = (
     <>
-      {sendInvites.errorCode === 'seat_limit_reached' ? (
-        <SeatLimitNotice />
-      ) : (
-        <AccountActionNotice errorMessage={sendInvites.errorMessage} />
-      )}
+      <SeatActionNotice action={sendInvites} />
       <Button
         label={t('people.invite.submit', {
           count: Math.max(extractEmails(emails).length, 1),
@@ -75,7 +73,11 @@ export function InviteScreen(): JSX.Element {
   const hasSites = siteOptions.length > 0;
 
   return (
-    <StackScreen title={t('people.invite.title')} isScrollable footer={footer}>
+    <StackScreen
+      title={t('people.invite.title')}
+      isScrollable
+      footer={isReadOnly ? <SubscriptionNotice /> : footer}
+    >
       <Stack gap="lg">
         <SeatCard usedSeatCount={people.data?.usedSeatCount} />
         <FormTextField

@@ -11,8 +11,8 @@ import { Chip } from '../../components/indicators/Chip';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
-import { SkeletonList } from '../../components/states/SkeletonList';
-import { AccountActionNotice } from '../../containers/AccountActionNotice';
+import { EmptyState } from '../../components/states/EmptyState';
+import { CacheGate } from '../../containers/CacheGate';
 import { StackScreen } from '../../containers/StackScreen';
 import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreSelector } from '../../hooks/store';
@@ -28,7 +28,7 @@ import { canManageMember, canManageRole } from '../../utils/member-permissions';
 import { HandoverSheet, type HandoverMode } from './HandoverSheet';
 import { RoleRow, SitesRow } from './MemberAccessRows';
 import { ProfileHeader } from './ProfileHeader';
-import { SeatLimitNotice } from './SeatLimitNotice';
+import { SeatActionNotice } from './SeatActionNotice';
 import { usePeople } from './usePeople';
 
 type MemberChange = Schemas['MemberChanges'] | 'reactivate';
@@ -79,11 +79,7 @@ function MemberDetails({ member }: MemberDetailsProps): JSX.Element {
         )}
       </ProfileHeader>
       {isReadOnly && <SubscriptionNotice />}
-      {save.errorCode === 'seat_limit_reached' ? (
-        <SeatLimitNotice />
-      ) : (
-        <AccountActionNotice errorMessage={save.errorMessage} />
-      )}
+      <SeatActionNotice action={save} />
       <View aria-busy={save.isPending}>
         <RoleRow
           member={member}
@@ -151,7 +147,17 @@ export function MemberScreen({ route }: RouteProps<'Member'>): JSX.Element {
   const member = useRow('members', route.params.memberId);
   return (
     <StackScreen title={t('people.member.title')} isScrollable>
-      {member ? <MemberDetails member={member} /> : <SkeletonList />}
+      {member ? (
+        <MemberDetails member={member} />
+      ) : (
+        <CacheGate>
+          <EmptyState
+            illustration="search"
+            title={t('people.member.missingTitle')}
+            message={t('people.member.missingMessage')}
+          />
+        </CacheGate>
+      )}
     </StackScreen>
   );
 }

@@ -9,12 +9,14 @@ import { List } from '../../components/lists/List';
 import { EmptyState } from '../../components/states/EmptyState';
 import { AccountActionNotice } from '../../containers/AccountActionNotice';
 import { CacheGate } from '../../containers/CacheGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { StackScreen } from '../../containers/StackScreen';
 import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreSelector } from '../../hooks/store';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectMembers } from '../../redux/selectors/members';
+import { selectIsOffline } from '../../redux/selectors/sync';
 import type { RouteProps } from '../../types/routes/routes';
 import { PendingInviteSheet } from './PendingInviteSheet';
 import { buildPeopleItems, type Invite, type PeopleItem } from './people-list';
@@ -28,6 +30,7 @@ export function PeopleScreen({
   const { t } = useTranslation();
   const members = useStoreSelector(selectMembers);
   const people = usePeople();
+  const isOffline = useStoreSelector(selectIsOffline);
   const isReadOnly = useIsReadOnly();
   const { isRefreshing, onRefresh } = useSyncRefresh();
   const [search, setSearch] = useState('');
@@ -61,9 +64,7 @@ export function PeopleScreen({
   const header = (
     <Stack gap="md">
       {isReadOnly && <SubscriptionNotice />}
-      <AccountActionNotice
-        errorMessage={people.isOffline ? undefined : people.errorMessage}
-      />
+      {isOffline ? <AccountActionNotice /> : <QueryNotice query={people} />}
       <SeatCard usedSeatCount={people.data?.usedSeatCount} />
       <SearchField
         value={search}
@@ -78,8 +79,6 @@ export function PeopleScreen({
         illustration="search"
         title={t('people.noMatches.title')}
         message={t('people.noMatches.message')}
-        actionLabel={t('common.clearSearch')}
-        onAction={() => setSearch('')}
       />
     </CacheGate>
   );

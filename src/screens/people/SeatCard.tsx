@@ -20,9 +20,9 @@ export function SeatCard({ usedSeatCount }: SeatCardProps): JSX.Element {
   const { seatLimit } = useStoreSelector(selectCompany);
   const memberCount = useStoreSelector(selectActiveMemberCount);
   const inviteCount = Math.max((usedSeatCount ?? 0) - memberCount, 0);
-  const label = t('people.seats.used', {
+  const label = t('subscription.seatsUsed', {
     used: memberCount + inviteCount,
-    count: seatLimit,
+    limit: seatLimit,
   });
 
   return (

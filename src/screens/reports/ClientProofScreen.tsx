@@ -1,7 +1,6 @@
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/indicators/ErrorNotice';
-import { Notice } from '../../components/indicators/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
@@ -9,6 +8,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { SkeletonList } from '../../components/states/SkeletonList';
 import { Typography } from '../../components/text/Typography';
 import { CacheGate } from '../../containers/CacheGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { StackScreen } from '../../containers/StackScreen';
 import { useServices } from '../../hooks/contexts';
 import { useStoreSelector } from '../../hooks/store';
@@ -80,14 +80,7 @@ export function ClientProofScreen({
         onShareLink={createAndShareLink}
       />
       <SectionHeader title={t('reports.proof.activeLinks')} />
-      {query.errorMessage && (
-        <Notice
-          tone="warning"
-          message={query.errorMessage}
-          actionLabel={t('common.retry')}
-          onPress={query.refetch}
-        />
-      )}
+      <QueryNotice query={query} />
       <ErrorNotice message={shareAgain.errorMessage} />
     </Stack>
   );

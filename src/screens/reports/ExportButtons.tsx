@@ -25,7 +25,7 @@ export function ExportButtons({
 
   return (
     <>
-      <Row gap="md" wrap>
+      <Row gap="sm" wrap>
         <Button
           variant="outline"
           icon={Share2}

@@ -106,7 +106,7 @@ export function ProofForm({
         <Notice tone="warning" message={t('reports.proof.linksOffline')} />
       )}
       <ErrorNotice message={shareLink.errorMessage} />
-      <Row gap="md" wrap>
+      <Row gap="sm" wrap>
         <Button
           variant={isReadOnly ? 'primary' : 'outline'}
           icon={FileText}

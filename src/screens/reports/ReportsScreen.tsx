@@ -1,15 +1,14 @@
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/indicators/Notice';
 import { OptionFilter } from '../../components/inputs/OptionFilter';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
 import { EmptyState } from '../../components/states/EmptyState';
-import { ErrorState } from '../../components/states/ErrorState';
-import { SkeletonList } from '../../components/states/SkeletonList';
 import { MonthSwitcher } from '../../containers/MonthSwitcher';
+import { QueryGate } from '../../containers/QueryGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { TabScreen } from '../../containers/TabScreen';
 import { useStoreSelector } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
@@ -45,45 +44,27 @@ export function ReportsScreen(): JSX.Element {
     'YYYY-MM',
   );
   const filters = { month, siteId: site?.id };
-  const query = useServerQuery('/reports/summary', { query: filters });
-  const isOffline = useStoreSelector(selectIsOffline) || query.isOffline;
+  const response = useServerQuery('/reports/summary', { query: filters });
+  const isOffline = useStoreSelector(selectIsOffline) || response.isOffline;
+  const query = { ...response, isOffline };
   const summary =
     query.data && hasActivity(query.data) ? query.data : undefined;
-  const staleMessage = isOffline
-    ? t('reports.offlineStale')
-    : query.errorMessage;
 
-  function renderPlaceholder(): JSX.Element {
-    if (query.data) {
-      return (
-        <Stack gap="md">
-          <EmptyState
-            illustration="reports"
-            title={t('reports.emptyTitle')}
-            message={t('reports.emptyMessage')}
-          />
-          {query.data.unsyncedMembers.length > 0 && (
-            <CompletenessCard summary={query.data} />
-          )}
-          <ClientProofCard {...filters} />
-        </Stack>
-      );
-    }
-    if (isOffline) {
-      return (
-        <ErrorState
-          isOffline
-          message={t('reports.offline')}
-          onRetry={query.refetch}
+  const placeholder = (
+    <QueryGate query={query} offlineMessage={t('reports.offline')}>
+      <Stack gap="md">
+        <EmptyState
+          illustration="reports"
+          title={t('reports.emptyTitle')}
+          message={t('reports.emptyMessage')}
         />
-      );
-    }
-    return query.errorMessage ? (
-      <ErrorState message={query.errorMessage} onRetry={query.refetch} />
-    ) : (
-      <SkeletonList />
-    );
-  }
+        {query.data && query.data.unsyncedMembers.length > 0 && (
+          <CompletenessCard summary={query.data} />
+        )}
+        <ClientProofCard {...filters} />
+      </Stack>
+    </QueryGate>
+  );
 
   const header = (
     <Stack gap="md">
@@ -103,13 +84,8 @@ export function ReportsScreen(): JSX.Element {
         />
         <MonthSwitcher monthOffset={monthOffset} onChange={setMonthOffset} />
       </Stack>
-      {query.data && staleMessage && (
-        <Notice
-          tone="warning"
-          message={staleMessage}
-          actionLabel={t('common.retry')}
-          onPress={query.refetch}
-        />
+      {query.data && (
+        <QueryNotice query={query} offlineMessage={t('reports.offlineStale')} />
       )}
       {summary && (
         <>
@@ -144,7 +120,7 @@ export function ReportsScreen(): JSX.Element {
         )}
         onRefresh={query.refetch}
         ListHeaderComponent={header}
-        ListEmptyComponent={renderPlaceholder()}
+        ListEmptyComponent={placeholder}
       />
     </TabScreen>
   );

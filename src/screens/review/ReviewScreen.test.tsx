@@ -106,3 +106,19 @@ test('keeps the typed reason when the Reject sheet is closed and reopened', asyn
 
   expect(await screen.findByDisplayValue('Bin is full')).toBeOnTheScreen();
 });
+
+test('hides the details while the photo is enlarged', async () => {
+  await openViewer([lobby]);
+
+  fireEvent.press(screen.getByLabelText('Enlarge the photo'));
+
+  expect(screen.queryByRole('heading', { name: 'Lobby' })).toBeNull();
+});
+
+test('confirms an approval that is made in the viewer', async () => {
+  await openViewer([lobby, kitchen]);
+
+  fireEvent.press(screen.getByText('Approve'));
+
+  expect(await screen.findByText('Approved “Lobby”')).toBeOnTheScreen();
+});

@@ -1,7 +1,6 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../components/states/ErrorState';
-import { SkeletonList } from '../../components/states/SkeletonList';
+import { QueryGate } from '../../containers/QueryGate';
 import { StackScreen } from '../../containers/StackScreen';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import type { Schemas } from '../../types/rows';
@@ -21,25 +20,14 @@ export function AccountGate({
   children,
 }: AccountGateProps): JSX.Element {
   const { t } = useTranslation();
-  const { data, errorMessage, isOffline, refetch } = useServerQuery(
-    '/account',
-    {},
-  );
+  const query = useServerQuery('/account', {});
 
-  if (data) {
-    return children(data);
+  if (query.data) {
+    return children(query.data);
   }
   return (
     <StackScreen title={title} isScrollable>
-      {errorMessage ? (
-        <ErrorState
-          isOffline={isOffline}
-          message={isOffline ? t('settings.account.offline') : errorMessage}
-          onRetry={refetch}
-        />
-      ) : (
-        <SkeletonList rowCount={4} />
-      )}
+      <QueryGate query={query} offlineMessage={t('settings.account.offline')} />
     </StackScreen>
   );
 }

@@ -10,8 +10,10 @@ import { FormSelectField } from '../../components/forms/FormSelectField';
 import { Stack } from '../../components/layout/Stack';
 import { AccountActionNotice } from '../../containers/AccountActionNotice';
 import { StackScreen } from '../../containers/StackScreen';
+import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreSelector } from '../../hooks/store';
 import { useAccountAction } from '../../hooks/useAccountAction';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { selectCurrentMember } from '../../redux/selectors/identity';
 import type { Schemas } from '../../types/rows';
 import { FormIntro } from '../auth/FormIntro';
@@ -25,6 +27,7 @@ import {
 function TransferForm({ account }: AccountProps): JSX.Element {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const isReadOnly = useIsReadOnly();
   const options = useSuccessorOptions(useStoreSelector(selectCurrentMember));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
@@ -60,7 +63,7 @@ function TransferForm({ account }: AccountProps): JSX.Element {
     <StackScreen
       title={t('settings.transfer.title')}
       isScrollable
-      footer={footer}
+      footer={isReadOnly ? <SubscriptionNotice /> : footer}
     >
       <Stack gap="lg">
         <FormIntro

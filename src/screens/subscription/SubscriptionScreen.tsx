@@ -2,10 +2,10 @@ import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
-import { Notice } from '../../components/indicators/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
 import { SkeletonList } from '../../components/states/SkeletonList';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { StackScreen } from '../../containers/StackScreen';
 import { useMemberRuntime } from '../../hooks/contexts';
 import { useStoreSelector } from '../../hooks/store';
@@ -39,8 +39,9 @@ export function SubscriptionScreen(): JSX.Element {
   const { t } = useTranslation();
   const { engine } = useMemberRuntime();
   const company = useStoreSelector(selectCompany);
+  const overview = useBillingOverview();
   const { plans, pendingOrder, usedSeatCount, errorMessage, refetch } =
-    useBillingOverview();
+    overview;
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>();
   const [checkoutPlan, setCheckoutPlan] = useState<Plan | null>(null);
   const reloadSubscription = () => Promise.all([engine.syncNow(), refetch()]);
@@ -74,14 +75,10 @@ export function SubscriptionScreen(): JSX.Element {
         {pendingOrder && (
           <PendingOrderCard order={pendingOrder} onCancelled={refetch} />
         )}
-        {errorMessage && (
-          <Notice
-            tone="warning"
-            message={errorMessage}
-            actionLabel={t('common.retry')}
-            onPress={() => refresh.run()}
-          />
-        )}
+        <QueryNotice
+          query={overview}
+          offlineMessage={t('subscription.offline')}
+        />
         {!plans && !errorMessage && <SkeletonList rowCount={4} />}
         {plans && (
           <>

@@ -15,6 +15,7 @@ export interface BillingOverviewQuery {
   pendingOrder: PendingOrder | null;
   /** Without the server's answer it counts active members, but not invites. */
   usedSeatCount: number;
+  isOffline: boolean;
   errorMessage: string | undefined;
   refetch: () => Promise<unknown>;
 }
@@ -39,11 +40,8 @@ export function useBillingOverview(): BillingOverviewQuery {
     plans: data?.plans,
     pendingOrder: data?.subscription.pendingOrder ?? null,
     usedSeatCount: data?.subscription.usedSeatCount ?? activeMemberCount,
-    errorMessage:
-      errorCode &&
-      (errorCode === 'network'
-        ? t('subscription.offline')
-        : translateError(t, errorCode)),
+    isOffline: errorCode === 'network',
+    errorMessage: errorCode && translateError(t, errorCode),
     refetch,
   };
 }
