@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import any_, exists, literal, or_, select
+from sqlalchemy import Text, any_, case, exists, func, literal, or_, select, update
 
 from siteattest.attendance.hours import MAX_CHECK_IN_DURATION
 from siteattest.attendance.models import CheckIn
@@ -27,16 +27,25 @@ HAS_CHECK_IN = exists().where(
     CheckIn.in_at >= CORRECTED_CAPTURE_TIME - MAX_CHECK_IN_DURATION,
     CheckIn.out_at.is_(None) | (CheckIn.out_at >= CORRECTED_CAPTURE_TIME - CLOCK_TOLERANCE),
 )
-IS_FLAG_STALE = (literal(NO_CHECK_IN) == any_(Submission.flags)).self_group() == HAS_CHECK_IN
+IS_FLAGGED = literal(NO_CHECK_IN) == any_(Submission.flags)
+TOGGLE_STALE_FLAGS_QUERY = (
+    update(Submission)
+    .where(IS_FLAGGED.self_group() == HAS_CHECK_IN)
+    .values(
+        flags=case(
+            (IS_FLAGGED, func.array_remove(Submission.flags, literal(NO_CHECK_IN, Text))),
+            else_=func.array_append(Submission.flags, literal(NO_CHECK_IN, Text)),
+        )
+    )
+    .returning(Submission)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
 
 
 async def toggle_stale_flags(write: CompanyWrite, condition: Filter) -> None:
-    query = select(Submission).where(condition, IS_FLAG_STALE)
+    query = TOGGLE_STALE_FLAGS_QUERY.where(condition).values(revision=write.revision)
     for submission in await write.session.scalars(query):
-        if NO_CHECK_IN in submission.flags:
-            submission.flags = [flag for flag in submission.flags if flag != NO_CHECK_IN]
-        else:
-            submission.flags = [*submission.flags, NO_CHECK_IN]
+        write.record_change(Submission, submission.get_audience())
 
 
 async def flag_submissions_without_check_in(write: CompanyWrite, submission_ids: set[UUID]) -> None:
