@@ -1,17 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAnnouncement } from '../../../dev/testing/billing-rows';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import { MANAGER } from '../../../dev/testing/rows';
 
 const announcement = buildAnnouncement();
 
-function openFeed() {
-  fireEvent.press(screen.getByRole('tab', { name: /^Announcements/ }));
-}
-
 async function openComposer() {
   const phone = await renderApp({ member: MANAGER });
-  openFeed();
+  await openTab(/^Announcements/);
   fireEvent.press(await screen.findByText('Write an announcement'));
   await screen.findByLabelText('Title');
   return phone;
@@ -36,7 +33,7 @@ test('sends one read when an unread announcement opens', async () => {
   const { server } = await renderApp({
     rows: { announcements: [announcement] },
   });
-  openFeed();
+  await openTab(/^Announcements/);
 
   fireEvent.press(await screen.findByText(announcement.title));
 
@@ -73,7 +70,7 @@ test('offers the notification permission in the feed after the primer is decline
   act(() =>
     phone.controls.update({ unrequestedPermissions: ['notifications'] }),
   );
-  openFeed();
+  await openTab(/^Announcements/);
   fireEvent.press(await screen.findByText('Not now'));
 
   fireEvent.press(screen.getByText('Turn on'));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import {
   buildSubmission,
@@ -21,7 +22,7 @@ function buildPageReply(entries: object[], nextCursor: string | null = null) {
 async function openHistory(...outcomes: Outcome[]) {
   const phone = await renderApp({ member: SUPERVISOR });
   phone.server.script('/evidence', ...outcomes);
-  fireEvent.press(screen.getByRole('tab', { name: /^Review/ }));
+  await openTab(/^Review/);
   fireEvent.press(await screen.findByText('History'));
 }
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import {
   buildCompany,
@@ -12,7 +13,7 @@ async function pressText(text: string) {
 }
 
 async function openPeople() {
-  fireEvent.press(screen.getByText('Settings'));
+  await openTab('Settings');
   await pressText('People');
 }
 

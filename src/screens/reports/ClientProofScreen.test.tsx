@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import {
   buildProofLink,
@@ -17,7 +18,7 @@ async function openClientProof(options: TestPhoneOptions = {}) {
     status: 200,
     data: [buildProofLink()],
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+  await openTab('Reports');
   fireEvent.press(await screen.findByText('Proof for a client'));
   await screen.findByText('1 Dec – 31 Dec 2026');
   return phone;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import {
   buildFigures,
@@ -10,7 +11,7 @@ import { i18n } from '../../i18n/i18n';
 async function openReports(summary = buildReportSummary()) {
   const phone = await renderApp({ member: MANAGER });
   phone.server.replies.set('/reports/summary', { status: 200, data: summary });
-  fireEvent.press(screen.getByRole('tab', { name: 'Reports' }));
+  await openTab('Reports');
   await screen.findByText('Proof for a client');
   return phone;
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import {
   buildCompany,
@@ -27,7 +28,7 @@ async function openQueue(
     rows: { submissions },
     ...options,
   });
-  fireEvent.press(screen.getByRole('tab', { name: /^Review/ }));
+  await openTab(/^Review/);
   await screen.findByText('History');
   return phone;
 }

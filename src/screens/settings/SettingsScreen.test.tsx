@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildTask } from '../../../dev/testing/rows';
 import { openPreferencesFile } from '../../services/preferences/preferences';
@@ -7,14 +8,10 @@ async function pressText(text: string) {
   fireEvent.press(await screen.findByText(text));
 }
 
-function openSettings() {
-  fireEvent.press(screen.getByText('Settings'));
-}
-
 test('Staff see neither People nor Subscription', async () => {
   await renderApp();
 
-  openSettings();
+  await openTab('Settings');
 
   await screen.findByText('My hours');
   expect(screen.queryByText(/^(People|Subscription)$/)).toBeNull();
@@ -27,7 +24,7 @@ test('sign-out counts a draft as unsent work', async () => {
   await pressText('Take photo 1');
   await screen.findByLabelText(/^Remove photo 1/);
   fireEvent.press(screen.getByLabelText('Back'));
-  openSettings();
+  await openTab('Settings');
 
   await pressText('Sign out');
 
@@ -36,7 +33,7 @@ test('sign-out counts a draft as unsent work', async () => {
 
 test('the chosen appearance is saved on the phone', async () => {
   const { services } = await renderApp();
-  openSettings();
+  await openTab('Settings');
 
   await pressText('Appearance');
   await pressText('Light');
@@ -50,7 +47,7 @@ test('the chosen appearance is saved on the phone', async () => {
 test('offline, Account says that it needs a connection', async () => {
   const { controls } = await renderApp();
   act(() => controls.update({ isAirplaneMode: true }));
-  openSettings();
+  await openTab('Settings');
 
   await pressText('Account');
 
