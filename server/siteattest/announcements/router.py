@@ -16,7 +16,7 @@ from siteattest.auth.dependencies import CurrentActor
 from siteattest.resources import DatabaseSession
 from siteattest.sync.rows import build_changes_response, read_visible_rows
 from siteattest.sync.schemas import ChangesResponse
-from siteattest.sync.tables import Filter, SyncTable
+from siteattest.sync.tables import Filter, SyncTable, build_id_filter
 
 router = APIRouter(tags=["announcements"])
 
@@ -31,8 +31,8 @@ async def list_older_announcements(
     before = await get_announcement(session, actor.company_id, before_id)
     older_ids = select_older_ids(before)
     filters_by_table: dict[SyncTable, Filter] = {
-        ANNOUNCEMENT_TABLE: Announcement.id.in_(older_ids),
-        READ_TABLE: AnnouncementRead.announcement_id.in_(older_ids),
+        ANNOUNCEMENT_TABLE: build_id_filter(Announcement.id, older_ids),
+        READ_TABLE: build_id_filter(AnnouncementRead.announcement_id, older_ids),
     }
     return build_changes_response(await read_visible_rows(session, actor, filters_by_table))
 

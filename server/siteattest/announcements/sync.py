@@ -3,14 +3,14 @@ from siteattest.announcements.operations import CreateAnnouncement, MarkAnnounce
 from siteattest.announcements.schemas import AnnouncementReadRow, AnnouncementRow
 from siteattest.announcements.service import select_recent_ids
 from siteattest.sync.operation import Operation
-from siteattest.sync.tables import SyncTable
+from siteattest.sync.tables import SyncTable, build_id_filter
 
 ANNOUNCEMENT_TABLE = SyncTable(
     Announcement,
     AnnouncementRow,
     build_scope=lambda actor: Announcement.company_id == actor.company_id,
     list_snapshot_filters=lambda working_set: [
-        Announcement.id.in_(select_recent_ids(working_set.actor.company_id))
+        build_id_filter(Announcement.id, select_recent_ids(working_set.actor.company_id))
     ],
 )
 READ_TABLE = SyncTable(
@@ -18,7 +18,9 @@ READ_TABLE = SyncTable(
     AnnouncementReadRow,
     build_scope=lambda actor: AnnouncementRead.member_id == actor.member_id,
     list_snapshot_filters=lambda working_set: [
-        AnnouncementRead.announcement_id.in_(select_recent_ids(working_set.actor.company_id))
+        build_id_filter(
+            AnnouncementRead.announcement_id, select_recent_ids(working_set.actor.company_id)
+        )
     ],
 )
 TABLES = [ANNOUNCEMENT_TABLE, READ_TABLE]

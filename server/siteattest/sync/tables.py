@@ -5,15 +5,33 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from functools import cached_property
 from typing import Any
+from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Label, Select, SQLColumnExpression, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Label,
+    Select,
+    SQLColumnExpression,
+    any_,
+    func,
+    select,
+    union_all,
+)
 
 from siteattest.auth.actor import Actor
 from siteattest.database import SyncedModel
 from siteattest.schemas import Schema
 
 Filter = ColumnElement[bool]
+
+
+def build_id_filter(column: SQLColumnExpression[UUID], id_query: Select[Any]) -> Filter:
+    """Like `column.in_(id_query)`, but `id_query` runs once, whatever the plan.
+
+    With IN, PostgreSQL repeats it per row for a company that its statistics do not know yet.
+    """
+    return column == any_(func.array(id_query.correlate(None).scalar_subquery()))
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ from siteattest.submissions.models import Submission
 from siteattest.submissions.sync import SUBMISSION_TABLE
 from siteattest.sync.rows import build_changes_response, read_visible_rows
 from siteattest.sync.schemas import ChangesResponse
+from siteattest.sync.tables import build_id_filter
 from siteattest.tasks.models import Task
 from siteattest.tasks.sync import TASK_TABLE
 
@@ -32,5 +33,8 @@ async def list_tasks(
         raise InvalidInputError(f"end must be after start, by at most {MAX_RANGE.days} days")
     is_due = (Task.due_at >= start) & (Task.due_at < end) & ~Task.deleted
     task_ids = select(Task.id).where(TASK_TABLE.build_scope(actor), is_due)
-    filters_by_table = {TASK_TABLE: is_due, SUBMISSION_TABLE: Submission.task_id.in_(task_ids)}
+    filters_by_table = {
+        TASK_TABLE: is_due,
+        SUBMISSION_TABLE: build_id_filter(Submission.task_id, task_ids),
+    }
     return build_changes_response(await read_visible_rows(session, actor, filters_by_table))

@@ -3,7 +3,7 @@ from sqlalchemy import select
 from siteattest.submissions.models import Submission
 from siteattest.submissions.scope import build_submission_scope
 from siteattest.sync.operation import Operation
-from siteattest.sync.tables import Filter, SyncTable, WorkingSet
+from siteattest.sync.tables import Filter, SyncTable, WorkingSet, build_id_filter
 from siteattest.tasks.models import Task
 from siteattest.tasks.operations import CreateTask, DeleteTask, UpdateTask
 from siteattest.tasks.schemas import TaskRow
@@ -19,7 +19,7 @@ def list_snapshot_filters(working_set: WorkingSet) -> list[Filter]:
     )
     filters: list[Filter] = [
         is_own & (working_set.build_own_range(Task.due_at) | is_unfinished_one_off),
-        Task.id.in_(pending_task_ids.correlate(None)),
+        build_id_filter(Task.id, pending_task_ids),
     ]
     if actor.has_role("supervisor"):
         filters.append(working_set.build_team_range(Task.due_at) & ~Task.deleted)
