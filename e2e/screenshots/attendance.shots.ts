@@ -1,15 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import type { TFunction } from 'i18next';
 import { addCheckIn, getTimeAgo } from '../attendance-data';
+import { setSubscriptionStatus } from '../support/billing';
 import type { Phone } from '../support/phone';
 import { capture, expect, test } from '../support/screenshots';
-
-function pressButton(phone: Phone, name: string) {
-  return phone.getByRole('button', { name }).first().click();
-}
-
-function openTab(phone: Phone, name: string) {
-  return phone.getByRole('tab', { name }).last().click();
-}
+import {
+  holdRequests,
+  openTab,
+  pressButton,
+  pressExactButton,
+  selectOption,
+} from '../support/steps';
 
 function openCheckIn(phone: Phone, t: TFunction) {
   return openTab(phone, t('navigation.tabs.checkIn'));
@@ -27,7 +28,7 @@ test('check-in and my hours', async ({ openDemoPhone, t }) => {
   await phone.setAirplaneMode(true);
   await phone
     .getByRole('button')
-    .filter({ hasText: /^\p{L}{3,4}\.?$/u })
+    .filter({ hasText: /^\p{L}{3}$/u })
     .first()
     .click();
   await capture(phone, 'attendance-my-hours-offline');
@@ -51,9 +52,7 @@ test('check-in location states', async ({ company, openPhone, t }) => {
   await phone.getByRole('radio').first().click();
   await phone.setAirplaneMode(true);
   await phone.setPosition('away');
-  await phone
-    .getByRole('button', { name: t('checkIn.checkIn'), exact: true })
-    .click();
+  await pressExactButton(phone, t('checkIn.checkIn'));
   await expect(
     phone.getByRole('button', { name: t('checkIn.checkOut') }),
   ).toBeEnabled();
@@ -105,9 +104,7 @@ test('sites', async ({ openDemoPhone, t }) => {
 test('attendance', async ({ openDemoPhone, t }) => {
   const phone = await openDemoPhone('owner');
   await openTab(phone, t('navigation.tabs.sites'));
-  await phone
-    .getByRole('radio', { name: t('sites.segments.attendance') })
-    .click();
+  await selectOption(phone, t('sites.segments.attendance'));
   await capture(phone, 'attendance-day');
   await pressButton(phone, t('attendance.day.byPerson'));
   await capture(phone, 'attendance-people');
@@ -128,8 +125,53 @@ test('attendance', async ({ openDemoPhone, t }) => {
 
 test("a Manager's check-in", async ({ openDemoPhone, t }) => {
   const phone = await openDemoPhone('manager');
-  await phone
-    .getByRole('button', { name: t('checkIn.checkIn'), exact: true })
-    .click();
+  await pressExactButton(phone, t('checkIn.header.checkIn'));
   await capture(phone, 'check-in-manager');
+});
+
+test('check-in without shifts, then read-only', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const phone = await openPhone(company.staff);
+  await openCheckIn(phone, t);
+  await pressButton(phone, t('checkIn.figures.myShifts'));
+  await capture(phone, 'check-in-shifts-empty');
+  await pressButton(phone, t('common.close'));
+  await setSubscriptionStatus(company, 'expired');
+  await expect(phone.getByText(t('checkIn.readOnly'))).toBeVisible();
+  await capture(phone, 'check-in-read-only');
+});
+
+test('attendance without check-ins', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.manager);
+  const { failRequests } = await holdRequests(phone, '**/check-ins?*');
+  await openTab(phone, t('navigation.tabs.sites'));
+  await selectOption(phone, t('sites.segments.attendance'));
+  await capture(phone, 'attendance-day-loading');
+  await failRequests();
+  await capture(phone, 'attendance-day-error');
+  await phone.unrouteAll();
+  await pressButton(phone, t('common.retry'));
+  await expect(phone.getByText(t('attendance.day.emptyTitle'))).toBeVisible();
+  await capture(phone, 'attendance-day-empty');
+});
+
+test('site states', async ({ company, openPhone, t }) => {
+  const phone = await openPhone(company.manager, {
+    device: { position: 'denied' },
+  });
+  await phone.openLink(`siteattest://sites/${randomUUID()}`);
+  await capture(phone, 'sites-not-found');
+  await pressButton(phone, t('common.back'));
+  await openTab(phone, t('navigation.tabs.sites'));
+  await pressButton(phone, t('sites.add.sites'));
+  await pressButton(phone, t('sites.editor.useLocation'));
+  await capture(phone, 'sites-editor-location-denied');
+  await setSubscriptionStatus(company, 'expired');
+  await expect(
+    phone.getByRole('button', { name: t('sites.editor.save') }),
+  ).toBeHidden();
+  await capture(phone, 'sites-editor-read-only');
 });

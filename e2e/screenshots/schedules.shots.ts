@@ -6,18 +6,20 @@ import {
   getLocalDate,
   getWeekStart,
 } from '../../src/utils/wall-clock';
+import { createNewOwner, setSubscriptionStatus } from '../support/billing';
 import { signInDemoMember } from '../support/member';
 import type { Phone } from '../support/phone';
 import { capture, expect, test } from '../support/screenshots';
-import { setSubscriptionStatus } from '../support/billing';
-
-function tapButton(phone: Phone, name: string | RegExp) {
-  return phone.getByRole('button', { name, exact: true }).first().click();
-}
+import {
+  openTab,
+  pressButton,
+  pressExactButton,
+  selectOption,
+} from '../support/steps';
 
 async function openShifts(phone: Phone, t: TFunction) {
-  await phone.getByRole('tab', { name: t('navigation.tabs.sites') }).click();
-  await phone.getByRole('radio', { name: t('sites.segments.shifts') }).click();
+  await openTab(phone, t('navigation.tabs.sites'));
+  await selectOption(phone, t('sites.segments.shifts'));
 }
 
 /** Matches the day of the month, since the month's name depends on the language. */
@@ -36,32 +38,30 @@ test('new task', async ({ openDemoPhone, t }) => {
   const phone = await openDemoPhone('owner');
   await waitUntilSynced(phone, t);
   await phone.setAirplaneMode(true);
-  await tapButton(phone, t('tasks.list.newTask'));
+  await pressExactButton(phone, t('tasks.list.newTask'));
   await capture(phone, 'schedules-task-new');
 
-  await tapButton(phone, t('taskEditor.task.create'));
+  await pressExactButton(phone, t('taskEditor.task.create'));
   await capture(phone, 'schedules-task-invalid');
 
   await phone.getByLabel(t('taskEditor.title')).fill('Polish the lobby glass');
-  await tapButton(phone, new RegExp(`^${t('taskEditor.site')}:`));
-  await phone.getByRole('radio', { name: 'Harbor Point' }).click();
-  await tapButton(phone, new RegExp(`^${t('taskEditor.assignee')}:`));
-  await phone.getByRole('radio', { name: 'Ana Ruiz' }).click();
-  await phone
-    .getByRole('radio', { name: t('taskEditor.repeat.weekly') })
-    .click();
+  await pressButton(phone, new RegExp(`^${t('taskEditor.site')}:`));
+  await selectOption(phone, 'Harbor Point');
+  await pressButton(phone, new RegExp(`^${t('taskEditor.assignee')}:`));
+  await selectOption(phone, 'Ana Ruiz');
+  await selectOption(phone, t('taskEditor.repeat.weekly'));
   await capture(phone, 'schedules-task-weekly');
 
-  await tapButton(phone, t('taskEditor.task.create'));
+  await pressExactButton(phone, t('taskEditor.task.create'));
   await capture(phone, 'schedules-series-pending');
 });
 
 test('edit of an occurrence', async ({ openDemoPhone, t }) => {
   const phone = await openDemoPhone('manager');
   await phone.getByText('Level 1 washrooms').first().click();
-  await tapButton(phone, t('tasks.detail.edit'));
+  await pressExactButton(phone, t('tasks.detail.edit'));
   await phone.getByLabel(t('taskEditor.title')).fill('Ground floor washrooms');
-  await tapButton(phone, t('common.save'));
+  await pressExactButton(phone, t('common.save'));
   await capture(phone, 'schedules-task-scope');
 });
 
@@ -73,7 +73,7 @@ test('repeating tasks', async ({ openDemoPhone, t }) => {
   await phone.openLink(`siteattest://sites/${site?.id}/repeating-tasks`);
   await capture(phone, 'schedules-series-list');
 
-  await tapButton(phone, t('taskEditor.copy.title'));
+  await pressExactButton(phone, t('taskEditor.copy.title'));
   await capture(phone, 'schedules-series-copy');
 });
 
@@ -82,15 +82,15 @@ test('shifts', async ({ openDemoPhone, t }) => {
   await openShifts(phone, t);
   await capture(phone, 'schedules-week');
 
-  await tapButton(phone, getWeekButtonName(1));
-  await tapButton(phone, getWeekButtonName(2));
+  await pressButton(phone, getWeekButtonName(1));
+  await pressButton(phone, getWeekButtonName(2));
   await capture(phone, 'schedules-week-planned');
 
-  await tapButton(phone, getWeekButtonName(1));
-  await tapButton(phone, /\d\d:\d\d – \d\d:\d\d$/);
+  await pressButton(phone, getWeekButtonName(1));
+  await pressButton(phone, /\d\d:\d\d – \d\d:\d\d$/);
   await capture(phone, 'schedules-shift');
 
-  await tapButton(phone, t('shifts.cover.open'));
+  await pressExactButton(phone, t('shifts.cover.open'));
   await phone.getByRole('dialog').last().getByRole('radio').first().click();
   await capture(phone, 'schedules-cover');
 });
@@ -101,13 +101,11 @@ test('first shift', async ({ company, openPhone, t }) => {
   await capture(phone, 'schedules-week-empty');
 
   await phone.setAirplaneMode(true);
-  await tapButton(phone, t('shifts.editor.create'));
-  await phone
-    .getByRole('radio', { name: t('taskEditor.repeat.weekdays') })
-    .click();
+  await pressExactButton(phone, t('shifts.editor.create'));
+  await selectOption(phone, t('taskEditor.repeat.weekdays'));
   await capture(phone, 'schedules-shift-new');
 
-  await tapButton(phone, t('shifts.editor.create'));
+  await pressExactButton(phone, t('shifts.editor.create'));
   await capture(phone, 'schedules-week-offline');
 });
 
@@ -147,4 +145,10 @@ test('shift without a member, then read-only', async ({
     }),
   ).toBeHidden();
   await capture(phone, 'schedules-week-read-only');
+});
+
+test('task editor without sites', async ({ openPhone, t }) => {
+  const phone = await openPhone(await createNewOwner());
+  await pressExactButton(phone, t('tasks.list.newTask'));
+  await capture(phone, 'schedules-no-sites');
 });

@@ -1,5 +1,13 @@
-import type { Route } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { getTimeAgo } from '../attendance-data';
+import { setSubscriptionStatus } from '../support/billing';
 import { capture, expect, test } from '../support/screenshots';
+import {
+  holdRequests,
+  openTab,
+  pressButton,
+  pressExactButton,
+} from '../support/steps';
 import { openTask, takePhotos } from '../support/task-steps';
 
 test('task list of each role', async ({ openDemoPhone }) => {
@@ -17,6 +25,13 @@ test('task list states', async ({ company, openPhone, t }) => {
   const phone = await openPhone(company.manager);
   await expect(phone.getByText(t('tasks.list.emptyToday'))).toBeVisible();
   await capture(phone, 'tasks-team-empty');
+  await phone.setAirplaneMode(true);
+  const previousDayButton = phone
+    .getByRole('button', { name: /^\d+ \p{L}{3}$/u })
+    .first();
+  await previousDayButton.click();
+  await previousDayButton.click();
+  await capture(phone, 'tasks-team-day-offline');
 });
 
 test('task list while the first pull loads, and after it fails', async ({
@@ -26,15 +41,11 @@ test('task list while the first pull loads, and after it fails', async ({
   const phone = await openPhone(company.staff, {
     device: { isAirplaneMode: true },
   });
-  const pendingRoute = new Promise<Route>(
-    resolve => void phone.route('**/sync/pull*', resolve),
-  );
+  const { failRequests } = await holdRequests(phone, '**/sync/pull*');
   await phone.setAirplaneMode(false);
   await capture(phone, 'tasks-loading');
 
-  await (
-    await pendingRoute
-  ).fulfill({ status: 429, headers: { 'access-control-allow-origin': '*' } });
+  await failRequests();
   await capture(phone, 'tasks-error');
 });
 
@@ -46,34 +57,23 @@ test('submitting offline', async ({ company, openPhone, t }) => {
   await takePhotos(phone, 1, t);
   await capture(phone, 'tasks-detail-draft');
 
-  await phone
-    .getByRole('button', { name: t('tasks.proof.takePhoto', { position: 2 }) })
-    .click();
-  await phone
-    .getByRole('button', { name: t('tasks.proof.submit'), exact: true })
-    .click();
+  await pressButton(phone, t('tasks.proof.takePhoto', { position: 2 }));
+  await pressExactButton(phone, t('tasks.proof.submit'));
   await capture(phone, 'tasks-today-offline');
 
   await openTask(phone, task.title);
   await capture(phone, 'tasks-detail-submitted');
-  await phone
-    .getByRole('button', {
-      name: t('common.photoPosition', { position: 1, total: 2 }),
-    })
-    .click();
+  await pressButton(
+    phone,
+    t('common.photoPosition', { position: 1, total: 2 }),
+  );
   await capture(phone, 'tasks-photo-viewer');
-  await phone.getByRole('button', { name: t('common.close') }).click();
-  await phone.getByRole('button', { name: t('common.back') }).click();
+  await pressButton(phone, t('common.close'));
+  await pressButton(phone, t('common.back'));
 
-  await phone
-    .getByRole('button', { name: t('sync.offlineWaiting', { count: 1 }) })
-    .click();
+  await pressButton(phone, t('sync.offlineWaiting', { count: 1 }));
   await capture(phone, 'sync-waiting');
-  await phone
-    .getByRole('button', {
-      name: t('sync.discard.label', { subject: task.title }),
-    })
-    .click();
+  await pressButton(phone, t('sync.discard.label', { subject: task.title }));
   await capture(phone, 'sync-discard');
 });
 
@@ -101,36 +101,69 @@ test('permission states', async ({ company, openPhone, t }) => {
     device: { unrequestedPermissions: ['camera', 'location'] },
   });
   await openTask(newPhone, task.title);
-  await newPhone
-    .getByRole('button', { name: t('tasks.proof.takePhoto', { position: 1 }) })
-    .click();
+  await pressButton(newPhone, t('tasks.proof.takePhoto', { position: 1 }));
   await capture(newPhone, 'tasks-camera-primer');
 });
 
-test('sync states', async ({ company, openPhone, t }) => {
-  const task = await company.addTask();
+test('a draft on a read-only company, and a missing task', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const task = await company.addTask({ photosRequired: 2 });
   const phone = await openPhone(company.staff);
   await openTask(phone, task.title);
-  await phone.route('**/photos', route =>
-    route.fulfill({
-      status: 422,
-      json: { code: 'invalid_photo' },
-      headers: { 'access-control-allow-origin': '*' },
-    }),
-  );
   await takePhotos(phone, 1, t);
-  await phone
-    .getByRole('button', { name: t('tasks.proof.submit'), exact: true })
-    .click();
-  await capture(phone, 'tasks-today-not-sent');
+  await setSubscriptionStatus(company, 'expired');
+  await expect(phone.getByText(t('tasks.savedDraft.title'))).toBeVisible();
+  await capture(phone, 'tasks-detail-read-only');
+  await pressButton(phone, t('common.back'));
+  await capture(phone, 'tasks-today-read-only');
+  await phone.openLink(`siteattest://tasks/${randomUUID()}`);
+  await capture(phone, 'tasks-detail-not-found');
+});
 
-  await phone
-    .getByRole('button', { name: t('sync.stopped', { count: 1 }) })
-    .click();
-  await capture(phone, 'sync-refused');
-
-  await phone.unroute('**/photos');
-  await phone.getByRole('button', { name: t('common.retry') }).click();
-  await expect(phone.getByText(t('sync.empty.title'))).toBeVisible();
-  await capture(phone, 'sync-empty');
+test('long names and the Earlier section', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const site = await company.addSite({
+    name: 'St. Bartholomew Regional Medical Center, East Outpatient Wing',
+    addressText:
+      '12400 North Commonwealth Boulevard, Building C, Loading Dock 4',
+    memberIds: [company.manager.id],
+  });
+  const member = await company.addMember(
+    'María de los Ángeles Fernández-Villalobos',
+    'staff',
+    [site.id],
+  );
+  const assignment = { siteId: site.id, assigneeId: member.id };
+  const task = await company.addTask({
+    ...assignment,
+    title:
+      'Disinfect every examination room and the waiting area on the third floor',
+  });
+  await company.addTask({
+    ...assignment,
+    title: 'Shampoo the lobby carpet',
+    dueAt: getTimeAgo(72).toISOString(),
+  });
+  const phone = await openPhone(member);
+  await capture(phone, 'tasks-earlier');
+  await openTask(phone, task.title);
+  await capture(phone, 'tasks-detail-long-names');
+  await pressButton(phone, t('common.back'));
+  await openTab(phone, t('navigation.tabs.checkIn'));
+  await pressExactButton(phone, t('checkIn.checkIn'));
+  await capture(phone, 'check-in-long-names');
+  const managerPhone = await openPhone(company.manager);
+  await openTab(managerPhone, t('navigation.tabs.sites'));
+  await capture(managerPhone, 'sites-long-names');
+  await pressButton(managerPhone, site.addressText);
+  await managerPhone
+    .getByText(t('sites.detail.addTask'))
+    .scrollIntoViewIfNeeded();
+  await capture(managerPhone, 'sites-detail-long-names');
 });

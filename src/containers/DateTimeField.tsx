@@ -8,6 +8,7 @@ import {
   type SelectFieldProps,
 } from '../components/inputs/SelectField';
 import { useServices } from '../hooks/contexts';
+import { capitalize } from '../utils/capitalize';
 import { moment } from '../utils/dates';
 import { formatLocalDate } from '../utils/wall-clock';
 
@@ -15,7 +16,9 @@ const PICKER_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
 function formatFieldDate(date: string): string {
   const isThisYear = date.startsWith(String(new Date().getFullYear()));
-  return formatLocalDate(date, isThisYear ? undefined : 'D MMM YYYY');
+  return capitalize(
+    formatLocalDate(date, isThisYear ? undefined : 'D MMM YYYY'),
+  );
 }
 
 export interface DateTimeFieldProps extends Pick<

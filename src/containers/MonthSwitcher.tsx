@@ -7,6 +7,7 @@ import {
   formatCalendarPeriod,
   getCalendarPeriod,
 } from '../utils/calendar-period';
+import { capitalize } from '../utils/capitalize';
 
 export interface MonthSwitcherProps {
   /** 0 is the current month in the company's time zone, and -1 the one before. */
@@ -21,9 +22,11 @@ export function MonthSwitcher({
   const nowMs = useNow();
   const { timeZone } = useStoreSelector(selectCompany);
   const formatMonth = (offset: number, format: string) =>
-    formatCalendarPeriod(
-      getCalendarPeriod('month', nowMs, timeZone, offset),
-      format,
+    capitalize(
+      formatCalendarPeriod(
+        getCalendarPeriod('month', nowMs, timeZone, offset),
+        format,
+      ),
     );
 
   return (

@@ -12,6 +12,7 @@ import { useSyncSummary } from '../hooks/useSyncSummary';
 import { selectCurrentMember } from '../redux/selectors/identity';
 import { canRetry, selectQueueItems } from '../redux/selectors/sync';
 import { spacing } from '../themes/tokens';
+import { capitalize } from '../utils/capitalize';
 import { formatDay } from '../utils/dates';
 import { SubscriptionNotice } from './SubscriptionNotice';
 
@@ -30,7 +31,7 @@ export function TabHeader(): JSX.Element {
     <>
       <MemberHeader
         name={member.name}
-        title={formatDay(useNow())}
+        title={capitalize(formatDay(useNow()))}
         subtitle={subtitle}
         subtitleAction={subtitleAction}
         isRingActive={isCheckedIn}

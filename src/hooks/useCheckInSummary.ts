@@ -40,7 +40,7 @@ export function useCheckInSummary(): CheckInSummary {
         site && !isManager
           ? t('checkIn.header.inAtSite', { time, site: site.name })
           : t('checkIn.header.in', { time }),
-      subtitleAction: buildAction(t('checkIn.checkOut')),
+      subtitleAction: buildAction(t('checkIn.header.checkOut')),
     };
   }
   if (!hasSites || isReadOnly) {
@@ -49,6 +49,6 @@ export function useCheckInSummary(): CheckInSummary {
   return {
     isCheckedIn: false,
     subtitle: t('checkIn.header.out'),
-    subtitleAction: buildAction(t('checkIn.checkIn')),
+    subtitleAction: buildAction(t('checkIn.header.checkIn')),
   };
 }

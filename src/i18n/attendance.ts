@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import type { Shift } from '../types/schedules';
 import type { CheckIn, CheckInFlag, ShiftAlert } from '../utils/attendance';
 import { formatDateTime, formatShortDate, formatTime } from '../utils/dates';
 import { formatDistance } from '../utils/distance';
@@ -11,8 +12,16 @@ export function formatWorkPeriod(
 ): string {
   const start = formatTime(inAt, timeZone);
   return outAt
-    ? t('attendance.period', { start, end: formatTime(outAt, timeZone) })
+    ? t('shifts.period', { start, end: formatTime(outAt, timeZone) })
     : t('attendance.since', { time: start });
+}
+
+export function formatShiftPeriod(
+  t: TFunction,
+  { startsAt, endsAt }: Shift,
+  timeZone: string,
+): string {
+  return formatWorkPeriod(t, { inAt: startsAt, outAt: endsAt }, timeZone);
 }
 
 export function describeFlag(

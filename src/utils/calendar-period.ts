@@ -7,6 +7,7 @@ import {
   toMoment,
   type TimeRange,
 } from './dates';
+import { formatLocalDate } from './wall-clock';
 
 /** No time zone is further than this from UTC. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
@@ -38,7 +39,7 @@ export function formatCalendarPeriod(
   { startDate }: CalendarPeriod,
   format: string,
 ): string {
-  return moment.utc(startDate).format(format);
+  return formatLocalDate(startDate, format);
 }
 
 function getRange(

@@ -7,7 +7,12 @@ import type { Moment } from 'moment';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import 'moment/locale/es';
 
-// Importing a locale also selects it.
+// Without moment's abbreviation dots, which double up at the end of a sentence.
+moment.updateLocale('es', {
+  monthsShort: 'ene feb mar abr may jun jul ago sep oct nov dic'.split(' '),
+  weekdaysShort: 'dom lun mar mié jue vie sáb'.split(' '),
+});
+// Importing or updating a locale also selects it.
 moment.locale('en');
 
 export { moment };

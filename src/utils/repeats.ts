@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { capitalize } from './capitalize';
 import { moment } from './dates';
 
 export const REPEATS = ['none', 'daily', 'weekdays', 'weekly'] as const;
@@ -40,7 +41,7 @@ export function formatWeekday(
   weekday: number,
   format: 'dd' | 'ddd' | 'dddd',
 ): string {
-  return moment().isoWeekday(weekday).format(format);
+  return capitalize(moment().isoWeekday(weekday).format(format));
 }
 
 /** "Daily", "Weekdays" or "Mon, Thu" */

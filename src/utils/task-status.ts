@@ -4,6 +4,8 @@ import { sortBy } from './collections';
 
 export type TaskStatus = Task['status'] | 'overdue';
 
+export const MAX_PHOTO_COUNT = 5;
+
 export const STATUS_TONES: Record<TaskStatus, Tone> = {
   open: 'neutral',
   submitted: 'warning',
@@ -60,4 +62,8 @@ export function getTaskProgress(
 
 export function isDone(status: TaskStatus): boolean {
   return status === 'submitted' || status === 'approved';
+}
+
+export function countDone(tasks: readonly TaskProgress[]): number {
+  return tasks.filter(({ status }) => isDone(status)).length;
 }

@@ -1,11 +1,11 @@
-import { HOUR_MS, isInRange, type TimeRange } from './dates';
+import { DAY_MS, HOUR_MS, isInRange, type TimeRange } from './dates';
 import type { TaskProgress } from './task-status';
 
 const NIGHT_MS = 12 * HOUR_MS;
 
 export interface TodayTasks {
   today: TaskProgress[];
-  /** Overdue occurrences whose next occurrence is already due. */
+  /** Overdue for more than a day, or while the next occurrence is already due. */
   earlier: TaskProgress[];
 }
 
@@ -36,15 +36,11 @@ export function splitTodayTasks(
   const isNearNow = (instant: string) =>
     Math.abs(Date.parse(instant) - nowMs) <= NIGHT_MS;
 
-  function isSuperseded({ task, status }: TaskProgress): boolean {
-    const seriesDueMs = task.seriesId
-      ? latestDueMs.get(task.seriesId)
-      : undefined;
-    return (
-      status === 'overdue' &&
-      seriesDueMs !== undefined &&
-      seriesDueMs > Date.parse(task.dueAt)
-    );
+  function isEarlier({ task, status }: TaskProgress): boolean {
+    const dueMs = Date.parse(task.dueAt);
+    const isSuperseded =
+      task.seriesId !== null && dueMs < (latestDueMs.get(task.seriesId) ?? 0);
+    return status === 'overdue' && (isSuperseded || dueMs < nowMs - DAY_MS);
   }
 
   function isCurrent({ task, status, attempts }: TaskProgress): boolean {
@@ -61,8 +57,8 @@ export function splitTodayTasks(
 
   return {
     today: tasks.filter(
-      progress => isCurrent(progress) && !isSuperseded(progress),
+      progress => isCurrent(progress) && !isEarlier(progress),
     ),
-    earlier: tasks.filter(isSuperseded),
+    earlier: tasks.filter(isEarlier),
   };
 }

@@ -22,6 +22,22 @@ export function selectStoppedItemCount(state: RootState): number {
   return state.queue.items.filter(item => item.state !== 'waiting').length;
 }
 
+/** The task's newest submission that failed or was refused, and waits for Retry or Discard. */
+export function selectStoppedSubmission(
+  state: RootState,
+  taskId: string,
+): SyncQueueItem | undefined {
+  return state.queue.items
+    .filter(
+      ({ operation, state: itemState }) =>
+        itemState !== 'waiting' &&
+        operation.entity === 'submission' &&
+        operation.op === 'create' &&
+        operation.payload.taskId === taskId,
+    )
+    .pop();
+}
+
 export function selectDraftCount(state: RootState): number {
   return Object.keys(state.queue.draftsByTaskId).length;
 }

@@ -1,4 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Draft } from '../../types/queue';
 import type { Submission, Task } from '../../types/rows';
 import { groupBy } from '../../utils/collections';
 import { getDayRange, isInRange, type TimeRange } from '../../utils/dates';
@@ -24,7 +25,10 @@ const selectSubmissionsBySite = createRowIndex(
   row => row.siteId,
 );
 
-const selectDrafts = (state: RootState) => state.queue.draftsByTaskId;
+/** By task id. */
+export function selectDrafts(state: RootState): Record<string, Draft> {
+  return state.queue.draftsByTaskId;
+}
 
 /** Includes a task that was deleted or reassigned while it had a draft. */
 const selectOwnTasks = createSelector(

@@ -11,7 +11,7 @@ import { Stack } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
 import { useCanManage } from '../../hooks/useCanManage';
 import { useNow } from '../../hooks/useNow';
-import { describeLastSync, formatWorkPeriod } from '../../i18n/attendance';
+import { describeLastSync, formatShiftPeriod } from '../../i18n/attendance';
 import type { Shift } from '../../types/schedules';
 import type { Absence } from '../../utils/site-status';
 import { CoverSheet } from '../shifts/CoverSheet';
@@ -32,11 +32,7 @@ export function AbsenceCard({
   const canManage = useCanManage();
   const hasEnded = Date.parse(shift.endsAt) <= useNow();
   const { memberName, siteName, timeZone } = useCheckInContext(shift);
-  const period = formatWorkPeriod(
-    t,
-    { inAt: shift.startsAt, outAt: shift.endsAt },
-    timeZone,
-  );
+  const period = formatShiftPeriod(t, shift, timeZone);
 
   const coverButton = canManage && !hasEnded && (
     <Button

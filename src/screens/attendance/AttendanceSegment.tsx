@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/indicators/Notice';
-import { PeriodSwitcher } from '../../components/inputs/PeriodSwitcher';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
 import { EmptyState } from '../../components/states/EmptyState';
+import { DaySwitcher } from '../../containers/DaySwitcher';
+import { QueryGate } from '../../containers/QueryGate';
 import { useStoreSelector } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { useServerQuery } from '../../hooks/useServerQuery';
@@ -17,7 +18,6 @@ import {
 import { selectCompany } from '../../redux/selectors/identity';
 import { selectRows } from '../../redux/selectors/tables';
 import {
-  formatCalendarPeriod,
   getCalendarPeriod,
   getQueryRange,
   type CalendarPeriod,
@@ -26,7 +26,6 @@ import { listAbsences, type Absence } from '../../utils/site-status';
 import { AbsenceCard } from './AbsenceCard';
 import { CheckInCard } from './CheckInCard';
 import { HoursSummary } from './HoursSummary';
-import { QueryGate } from './QueryGate';
 import { usePeriodCheckIns, useSitePeriodFilter } from './usePeriodCheckIns';
 
 export interface AttendanceSegmentProps {
@@ -60,10 +59,9 @@ export function AttendanceSegment({
   const nowMs = useNow();
   const { timeZone } = useStoreSelector(selectCompany);
   const unconfirmedCount = useStoreSelector(selectUnconfirmedCheckIns).length;
-  const getDay = (offset: number) =>
-    getCalendarPeriod('day', nowMs, timeZone, dayOffset + offset);
-  const { checkIns, query } = usePeriodCheckIns(getDay(0));
-  const absences = useDayAbsences(getDay(0));
+  const day = getCalendarPeriod('day', nowMs, timeZone, dayOffset);
+  const { checkIns, query } = usePeriodCheckIns(day);
+  const absences = useDayAbsences(day);
   // Without all of the day's check-ins, an attended shift would look missed.
   const hasAllCheckIns = dayOffset >= -1 || !!query.data;
   const memberCount = new Set(checkIns.map(checkIn => checkIn.memberId)).size;
@@ -80,14 +78,10 @@ export function AttendanceSegment({
           onPress={() => navigation.navigate('UnconfirmedHours')}
         />
       )}
-      <PeriodSwitcher
-        label={formatCalendarPeriod(getDay(0), 'ddd, D MMM')}
-        previousLabel={formatCalendarPeriod(getDay(-1), 'D MMM')}
-        nextLabel={formatCalendarPeriod(getDay(1), 'D MMM')}
-        onPrevious={() => onDayOffsetChange(dayOffset - 1)}
-        onNext={
-          dayOffset < 0 ? () => onDayOffsetChange(dayOffset + 1) : undefined
-        }
+      <DaySwitcher
+        dayOffset={dayOffset}
+        maxDayOffset={0}
+        onChange={onDayOffsetChange}
       />
       <HoursSummary
         checkIns={checkIns}

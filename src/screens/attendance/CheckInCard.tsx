@@ -19,6 +19,7 @@ import {
   needsAttention,
   type CheckIn,
 } from '../../utils/attendance';
+import { capitalize } from '../../utils/capitalize';
 import { formatShortDate, toMoment } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
 import { CheckInChips } from './CheckInChips';
@@ -63,7 +64,10 @@ export function CheckInCard({
     >
       <Row gap="md">
         {knownContext === 'member' ? (
-          <TimeColumn primary={day.format('D')} secondary={day.format('ddd')} />
+          <TimeColumn
+            primary={day.format('D')}
+            secondary={capitalize(day.format('ddd'))}
+          />
         ) : (
           <Avatar
             name={memberName}

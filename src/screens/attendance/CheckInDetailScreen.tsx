@@ -26,6 +26,7 @@ import {
   needsEstimate,
   type CheckIn,
 } from '../../utils/attendance';
+import { capitalize } from '../../utils/capitalize';
 import { formatDay, formatTime } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
 import { CheckInChips } from './CheckInChips';
@@ -35,6 +36,7 @@ import { useCheckInContext } from './useCheckInContext';
 
 export function CheckInDetailScreen({
   route,
+  navigation,
 }: RouteProps<'CheckInDetail'>): JSX.Element {
   const { t } = useTranslation();
   const checkIn = useRow('checkIns', route.params.checkInId);
@@ -46,6 +48,8 @@ export function CheckInDetailScreen({
         illustration="search"
         title={t('attendance.detail.missingTitle')}
         message={t('attendance.detail.missingMessage')}
+        actionLabel={t('common.back')}
+        onAction={() => navigation.goBack()}
       />
     </StackScreen>
   );
@@ -118,13 +122,13 @@ function CheckInDetail({ checkIn }: CheckInDetailProps): JSX.Element {
             {
               label: t('attendance.detail.in'),
               value: formatTime(inAt, timeZone),
-              caption: formatDay(inAt, timeZone),
+              caption: capitalize(formatDay(inAt, timeZone)),
             },
             {
               label: t('attendance.detail.out'),
               value: outAt ? formatTime(outAt, timeZone) : '–',
               caption: outAt
-                ? formatDay(outAt, timeZone)
+                ? capitalize(formatDay(outAt, timeZone))
                 : t('attendance.detail.open'),
             },
             {

@@ -4,15 +4,15 @@ import User from 'lucide-react-native/icons/user';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
 import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
-import { DiscardGuard } from '../../containers/DiscardGuard';
 import { FormDateTimeField } from '../../containers/DateTimeField';
+import { DiscardGuard } from '../../containers/DiscardGuard';
+import { SaveFooter } from '../../containers/SaveFooter';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
@@ -38,6 +38,7 @@ import {
   resolveWorkPeriod,
 } from '../../utils/typed-hours';
 import { getLocalDate } from '../../utils/wall-clock';
+import { getDefaultSiteId } from '../task-editor/schedule-form';
 import {
   createHoursSchema,
   hasAllTimes,
@@ -69,8 +70,6 @@ export function HoursEditorScreen({
     return activeSites.filter(site => !member || hasSite(member, site.id));
   }
 
-  const [firstSite, secondSite] = listMemberSites(memberId);
-  const defaultSiteId = firstSite && !secondSite ? firstSite.id : '';
   const { control, handleSubmit, watch, formState } = useForm<HoursFormValues>({
     resolver: zodResolver(
       createHoursSchema(t, {
@@ -89,7 +88,7 @@ export function HoursEditorScreen({
         }
       : {
           memberId,
-          siteId: defaultSiteId,
+          siteId: getDefaultSiteId(listMemberSites(memberId)),
           date: date ?? getLocalDate(Date.now(), company.timeZone),
           inTime: '',
           outTime: '',
@@ -140,17 +139,14 @@ export function HoursEditorScreen({
   );
 
   const footer = (
-    <>
-      {save.errorMessage && (
-        <Notice tone="danger" message={save.errorMessage} />
+    <SaveFooter
+      label={t(
+        isConfirming ? 'attendance.editor.confirm' : 'attendance.editor.save',
       )}
-      <Button
-        label={t(
-          isConfirming ? 'attendance.editor.confirm' : 'attendance.editor.save',
-        )}
-        onPress={() => save.run()}
-      />
-    </>
+      action={save}
+      isSaved={isSaved}
+      onPress={() => save.run()}
+    />
   );
 
   return (

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow, type Figure } from '../../components/cards/FigureRow';
-import { Notice } from '../../components/indicators/Notice';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { isUnconfirmed, sumWorkedMs } from '../../utils/attendance';
 import { formatDecimalHours } from '../../utils/durations';
 import type { PeriodCheckIns } from './usePeriodCheckIns';
@@ -22,16 +22,10 @@ export function HoursSummary({
   const unconfirmedMs = sumWorkedMs(checkIns.filter(isUnconfirmed));
   return (
     <>
-      {query.errorMessage && !query.data && (
-        <Notice
-          tone="warning"
-          message={t(
-            query.isOffline
-              ? 'attendance.hours.offline'
-              : 'attendance.hours.failed',
-          )}
-          actionLabel={t('common.retry')}
-          onPress={query.refetch}
+      {!query.data && (
+        <QueryNotice
+          query={query}
+          offlineMessage={t('attendance.hours.offline')}
         />
       )}
       <FigureRow

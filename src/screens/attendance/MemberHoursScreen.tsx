@@ -7,6 +7,7 @@ import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
 import { EmptyState } from '../../components/states/EmptyState';
 import { MonthSwitcher } from '../../containers/MonthSwitcher';
+import { QueryGate } from '../../containers/QueryGate';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreSelector } from '../../hooks/store';
 import { useCanManage } from '../../hooks/useCanManage';
@@ -21,7 +22,6 @@ import {
 } from '../../utils/calendar-period';
 import { CheckInCard } from './CheckInCard';
 import { HoursSummary } from './HoursSummary';
-import { QueryGate } from './QueryGate';
 import { usePeriodCheckIns } from './usePeriodCheckIns';
 
 export function MemberHoursScreen({

@@ -20,7 +20,7 @@ export function useCheckInContext({
   const { t } = useTranslation();
   return {
     memberName: useRow('members', memberId)?.name ?? '',
-    siteName: useRow('sites', siteId)?.name ?? t('attendance.formerSite'),
+    siteName: useRow('sites', siteId)?.name ?? t('tasks.formerSite'),
     timeZone: useStoreSelector(state => selectSiteTimeZone(state, siteId)),
   };
 }

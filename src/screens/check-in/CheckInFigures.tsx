@@ -3,9 +3,8 @@ import type { TFunction } from 'i18next';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FigureRow, type Figure } from '../../components/cards/FigureRow';
-import { BottomSheet } from '../../components/sheets/BottomSheet';
-import { Typography } from '../../components/text/Typography';
 import { useStoreSelector } from '../../hooks/store';
+import type { LivePosition } from '../../hooks/useLivePosition';
 import { useNow } from '../../hooks/useNow';
 import { selectOwnWeekMs } from '../../redux/selectors/attendance';
 import { selectOwnShifts } from '../../redux/selectors/schedules';
@@ -15,8 +14,7 @@ import { findCurrentShift } from '../../utils/check-in-site';
 import { formatTime, HOUR_MS } from '../../utils/dates';
 import { evaluateFence, formatDistance } from '../../utils/distance';
 import { formatDuration } from '../../utils/durations';
-import { NextShifts } from '../shifts/NextShifts';
-import type { LivePosition } from './useLivePosition';
+import { NextShiftsSheet } from '../shifts/NextShiftsSheet';
 
 const SHIFT_HORIZON_MS = 18 * HOUR_MS;
 
@@ -76,8 +74,7 @@ export function CheckInFigures({
     nowMs,
     SHIFT_HORIZON_MS,
   );
-  const hasNextShift =
-    findCurrentShift(ownShifts, nowMs, Infinity) !== undefined;
+
   const shiftEnd =
     shift &&
     t('checkIn.figures.shiftEnd', { time: formatTime(shift.endsAt, timeZone) });
@@ -112,19 +109,9 @@ export function CheckInFigures({
           },
         ]}
       />
-      <BottomSheet
-        isVisible={areShiftsVisible}
-        title={t('checkIn.figures.myShifts')}
-        onClose={() => setAreShiftsVisible(false)}
-      >
-        {hasNextShift ? (
-          <NextShifts />
-        ) : (
-          <Typography variant="paragraph" color="textSecondary">
-            {t('checkIn.noShifts')}
-          </Typography>
-        )}
-      </BottomSheet>
+      {areShiftsVisible && (
+        <NextShiftsSheet onClose={() => setAreShiftsVisible(false)} />
+      )}
     </>
   );
 }

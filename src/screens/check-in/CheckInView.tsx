@@ -12,6 +12,7 @@ import { SiteMap } from '../../containers/SiteMap';
 import type { TabScreenProps } from '../../containers/TabScreen';
 import { useStoreSelector } from '../../hooks/store';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useLivePosition } from '../../hooks/useLivePosition';
 import { useNow } from '../../hooks/useNow';
 import {
   selectCheckInSites,
@@ -28,7 +29,6 @@ import { LocationPrompts } from './LocationPrompts';
 import { SiteChooser } from './SiteChooser';
 import { useAttendanceTap } from './useAttendanceTap';
 import { useCheckOutQuestion } from './useCheckOutQuestion';
-import { useLivePosition } from './useLivePosition';
 import { useSelectedSite } from './useSelectedSite';
 
 export interface CheckInViewProps {
@@ -66,7 +66,7 @@ export function CheckInView({ Frame }: CheckInViewProps): JSX.Element {
     } else if (checkInHere) {
       void tap.run({
         checkInId: checkInHere.id,
-        siteName: site?.name ?? t('attendance.formerSite'),
+        siteName: site?.name ?? t('tasks.formerSite'),
       });
     } else if (site) {
       void tap.run({ site });

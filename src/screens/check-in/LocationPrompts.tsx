@@ -7,8 +7,8 @@ import { Notice } from '../../components/indicators/Notice';
 import { ConfirmDialog } from '../../components/sheets/ConfirmDialog';
 import { PermissionPrimer } from '../../components/sheets/PermissionPrimer';
 import { useAction } from '../../hooks/useAction';
+import type { LivePosition } from '../../hooks/useLivePosition';
 import { usePermission } from '../../hooks/usePermission';
-import type { LivePosition } from './useLivePosition';
 
 export interface LocationPromptsProps {
   position: LivePosition;

@@ -42,7 +42,7 @@ export function SiteChooser({
     <Row gap="md">
       <Stack style={styles.texts}>
         <Typography role="heading" variant="title" numberOfLines={2}>
-          {site?.name ?? t('attendance.formerSite')}
+          {site?.name ?? t('tasks.formerSite')}
         </Typography>
         {site?.addressText ? (
           <Typography variant="caption" color="textSecondary" numberOfLines={1}>

@@ -10,6 +10,7 @@ import { Typography } from '../../components/text/Typography';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useRow } from '../../hooks/useRow';
+import { formatShiftPeriod } from '../../i18n/attendance';
 import {
   selectCurrentMember,
   selectSiteTimeZone,
@@ -21,7 +22,6 @@ import { spacing } from '../../themes/tokens';
 import type { Member } from '../../types/rows';
 import type { Shift } from '../../types/schedules';
 import { listCoverCandidates, type CoverCandidate } from './cover-candidates';
-import { formatShiftPeriod } from './shift-labels';
 
 export interface CoverSheetProps {
   shift: Shift;

@@ -10,10 +10,11 @@ import { Typography } from '../../components/text/Typography';
 import { useStoreSelector } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { useRow } from '../../hooks/useRow';
+import { formatShiftPeriod } from '../../i18n/attendance';
 import { selectSiteTimeZone } from '../../redux/selectors/identity';
 import type { Shift } from '../../types/schedules';
+import { capitalize } from '../../utils/capitalize';
 import { formatShortDate, toMoment } from '../../utils/dates';
-import { formatShiftPeriod } from './shift-labels';
 
 export interface ShiftCardProps {
   shift: Shift;
@@ -33,7 +34,7 @@ export function ShiftCard({ shift }: ShiftCardProps): JSX.Element {
     <Card stripeTone={isRunning ? 'success' : 'neutral'}>
       <Row gap="md">
         <TimeColumn
-          primary={toMoment(shift.startsAt, timeZone).format('ddd')}
+          primary={capitalize(toMoment(shift.startsAt, timeZone).format('ddd'))}
           secondary={formatShortDate(shift.startsAt, timeZone)}
         />
         <Stack style={styles.texts}>

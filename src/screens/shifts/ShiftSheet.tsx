@@ -15,11 +15,12 @@ import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useNow } from '../../hooks/useNow';
 import { useRow } from '../../hooks/useRow';
+import { formatShiftPeriod } from '../../i18n/attendance';
+import { capitalize } from '../../utils/capitalize';
 import { formatDay } from '../../utils/dates';
 import { canWorkAt } from '../../utils/schedules';
 import { RepeatChip } from '../task-editor/RepeatChip';
 import { CoverSheet } from './CoverSheet';
-import { formatShiftPeriod } from './shift-labels';
 
 export interface ShiftSheetProps {
   shiftId: string;
@@ -91,7 +92,7 @@ export function ShiftSheet({
         <ListRow icon={MapPin} title={site.name} />
         <ListRow
           icon={Calendar}
-          title={formatDay(shift.startsAt, site.timeZone)}
+          title={capitalize(formatDay(shift.startsAt, site.timeZone))}
         />
         <ListRow
           icon={Clock}

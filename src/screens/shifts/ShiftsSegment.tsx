@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type JSX, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/indicators/Notice';
 import { PeriodSwitcher } from '../../components/inputs/PeriodSwitcher';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
@@ -10,6 +9,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { SkeletonList } from '../../components/states/SkeletonList';
 import { Typography } from '../../components/text/Typography';
 import { CacheGate } from '../../containers/CacheGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { useStoreSelector } from '../../hooks/store';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useNow } from '../../hooks/useNow';
@@ -75,16 +75,7 @@ export function ShiftsSegment({ header }: ShiftsSegmentProps): JSX.Element {
         onPrevious={() => setWeekOffset(weekOffset - 1)}
         onNext={() => setWeekOffset(weekOffset + 1)}
       />
-      {query.errorMessage && (
-        <Notice
-          tone="warning"
-          message={
-            query.isOffline ? t('shifts.week.offline') : query.errorMessage
-          }
-          actionLabel={t('common.retry')}
-          onPress={query.refetch}
-        />
-      )}
+      <QueryNotice query={query} offlineMessage={t('shifts.week.offline')} />
       {hasPlannedDays && visibleSites.length > 0 && (
         <Typography variant="caption" color="textSecondary">
           {t('shifts.week.plannedHint')}

@@ -19,8 +19,13 @@ import {
 import { selectTable } from '../../redux/selectors/tables';
 import { spacing } from '../../themes/tokens';
 import type { Site } from '../../types/rows';
+import { formatWeekday } from '../../utils/repeats';
 import { canWorkAt } from '../../utils/schedules';
-import { formatLocalDate, getLocalDate } from '../../utils/wall-clock';
+import {
+  formatLocalDate,
+  getIsoWeekday,
+  getLocalDate,
+} from '../../utils/wall-clock';
 import { buildRoster, listWeekDates, type RosterEntry } from './roster';
 import { MAX_CELL_FONT_SCALE, RosterCell } from './RosterCell';
 import { ShiftSeriesNotice } from './ShiftSeriesNotice';
@@ -107,7 +112,7 @@ export function SiteWeekCard({
               maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
               style={styles.fill}
             >
-              {`${formatLocalDate(date, 'ddd')}\n${formatLocalDate(date, 'D')}`}
+              {`${formatWeekday(getIsoWeekday(date), 'ddd')}\n${formatLocalDate(date, 'D')}`}
             </Typography>
           ))}
         </Row>

@@ -5,13 +5,14 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/cards/Card';
 import { AvatarGroup } from '../../components/indicators/AvatarGroup';
 import { Chip } from '../../components/indicators/Chip';
-import { ProgressBar } from '../../components/indicators/ProgressBar';
 import { Row } from '../../components/layout/Row';
 import { Stack } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
 import { useNow } from '../../hooks/useNow';
 import { sortBy } from '../../utils/collections';
 import type { SiteStatus } from '../../utils/site-status';
+import { countDone } from '../../utils/task-status';
+import { TaskProgressBar } from '../tasks/TaskProgressBar';
 import { buildStatusChip, describeSiteLocation } from './site-summary';
 import { useSitePeople } from './useSitePeople';
 
@@ -25,14 +26,10 @@ export function SiteCard({ status }: SiteCardProps): JSX.Element {
   const navigation = useNavigation();
   const chip = buildStatusChip(t, status, useNow());
   const people = useSitePeople(status);
-  const approvedCount = tasks.filter(task => task.status === 'approved').length;
-  const submittedCount = tasks.filter(
-    task => task.status === 'submitted',
-  ).length;
   const progressLabel =
     tasks.length > 0
       ? t('sites.taskProgress', {
-          done: approvedCount + submittedCount,
+          done: countDone(tasks),
           count: tasks.length,
         })
       : t('sites.noTasks');
@@ -60,16 +57,7 @@ export function SiteCard({ status }: SiteCardProps): JSX.Element {
             people={sortBy(people, person => Number(!person.isRingActive))}
           />
         </Row>
-        {tasks.length > 0 && (
-          <ProgressBar
-            label={progressLabel}
-            total={tasks.length}
-            segments={[
-              { value: approvedCount, tone: 'success' },
-              { value: submittedCount, tone: 'warning' },
-            ]}
-          />
-        )}
+        <TaskProgressBar tasks={tasks} label={progressLabel} />
         <Row gap="sm" justify="space-between" wrap>
           <Chip {...chip} />
           {!site.archived && (

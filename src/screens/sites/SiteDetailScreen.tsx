@@ -8,9 +8,7 @@ import { Notice } from '../../components/indicators/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
-import { EmptyState } from '../../components/states/EmptyState';
 import { Typography } from '../../components/text/Typography';
-import { CacheGate } from '../../containers/CacheGate';
 import { SiteMap } from '../../containers/SiteMap';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreSelector } from '../../hooks/store';
@@ -22,10 +20,11 @@ import { selectHasRole } from '../../redux/selectors/identity';
 import type { RouteProps } from '../../types/routes/routes';
 import { sortBy } from '../../utils/collections';
 import type { SiteStatus } from '../../utils/site-status';
-import { isDone } from '../../utils/task-status';
+import { countDone } from '../../utils/task-status';
 import { AbsenceCard } from '../attendance/AbsenceCard';
 import { CheckInCard } from '../attendance/CheckInCard';
 import { TaskCard } from '../tasks/TaskCard';
+import { MissingSiteState } from './MissingSiteState';
 import { describeSiteLocation } from './site-summary';
 import { SiteFigures } from './SiteFigures';
 import { SiteLinks } from './SiteLinks';
@@ -57,17 +56,7 @@ export function SiteDetailScreen({
       isScrollable
       {...useSyncRefresh()}
     >
-      {status ? (
-        <SiteDetail status={status} />
-      ) : (
-        <CacheGate>
-          <EmptyState
-            illustration="search"
-            title={t('sites.detail.missingTitle')}
-            message={t('sites.detail.missingMessage')}
-          />
-        </CacheGate>
-      )}
+      {status ? <SiteDetail status={status} /> : <MissingSiteState />}
     </StackScreen>
   );
 }
@@ -82,7 +71,7 @@ function SiteDetail({ status }: SiteDetailProps): JSX.Element {
   const navigation = useNavigation();
   const isManager = useStoreSelector(state => selectHasRole(state, 'manager'));
   const people = useSitePeople(status);
-  const doneCount = tasks.filter(task => isDone(task.status)).length;
+
   const renderHint = (text: string) => (
     <Typography variant="paragraph" color="textSecondary">
       {text}
@@ -117,7 +106,10 @@ function SiteDetail({ status }: SiteDetailProps): JSX.Element {
         title={t('sites.detail.tasks')}
         detail={
           tasks.length > 0
-            ? t('tasks.countOfTotal', { done: doneCount, total: tasks.length })
+            ? t('tasks.countOfTotal', {
+                done: countDone(tasks),
+                total: tasks.length,
+              })
             : t('sites.noTasks')
         }
       />

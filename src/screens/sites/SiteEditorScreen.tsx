@@ -7,17 +7,17 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
 import { FormMultiSelectField } from '../../components/forms/FormMultiSelectField';
 import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { DiscardGuard } from '../../containers/DiscardGuard';
+import { SaveFooter } from '../../containers/SaveFooter';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
+import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useRow } from '../../hooks/useRow';
 import { selectAssignableMembers } from '../../redux/selectors/attendance';
 import { selectCompany } from '../../redux/selectors/identity';
@@ -47,6 +47,7 @@ export function SiteEditorScreen({
   const site = useRow('sites', siteId);
   const company = useStoreSelector(selectCompany);
   const members = useStoreSelector(selectAssignableMembers);
+  const isReadOnly = useIsReadOnly();
   const [isSaved, setIsSaved] = useState(false);
   const [initialValues] = useState<SiteFormInput>(() =>
     site
@@ -93,12 +94,12 @@ export function SiteEditorScreen({
   );
 
   const footer = (
-    <>
-      {save.errorMessage && (
-        <Notice tone="danger" message={save.errorMessage} />
-      )}
-      <Button label={t('sites.editor.save')} onPress={() => save.run()} />
-    </>
+    <SaveFooter
+      label={t('sites.editor.save')}
+      action={save}
+      isSaved={isSaved}
+      onPress={() => save.run()}
+    />
   );
 
   return (
@@ -155,7 +156,7 @@ export function SiteEditorScreen({
           label={t('sites.editor.timeZone')}
           options={timeZoneOptions}
         />
-        {site && <ArchiveSiteButton site={site} />}
+        {site && !isReadOnly && <ArchiveSiteButton site={site} />}
       </Stack>
       <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
     </StackScreen>

@@ -14,7 +14,7 @@ import { useStoreSelector } from '../../hooks/store';
 import { useCanManage } from '../../hooks/useCanManage';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectCompany } from '../../redux/selectors/identity';
-import { selectRows } from '../../redux/selectors/tables';
+import { selectSites } from '../../redux/selectors/sites';
 import { getCalendarPeriod } from '../../utils/calendar-period';
 import { AttendanceSegment } from '../attendance/AttendanceSegment';
 import { PersonHoursButton } from '../attendance/PersonHoursButton';
@@ -30,9 +30,7 @@ export function SitesScreen(): JSX.Element {
   const canManage = useCanManage();
   const refreshProps = useSyncRefresh();
   const { timeZone } = useStoreSelector(selectCompany);
-  const hasSites = useStoreSelector(
-    state => selectRows(state, 'sites').length > 0,
-  );
+  const hasSites = useStoreSelector(selectSites).length > 0;
   const [segment, setSegment] = useState<Segment>('sites');
   const [dayOffset, setDayOffset] = useState(0);
 

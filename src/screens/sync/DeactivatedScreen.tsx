@@ -1,6 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/indicators/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -23,11 +24,16 @@ export function DeactivatedScreen(): JSX.Element {
       isScrollable
       {...useSyncRefresh()}
       footer={
-        <Button
-          variant={items.length > 0 ? 'outline' : 'primary'}
-          label={t('sync.signOut')}
-          onPress={signOut.run}
-        />
+        <>
+          {signOut.errorMessage && (
+            <Notice tone="danger" message={signOut.errorMessage} />
+          )}
+          <Button
+            variant={items.length > 0 ? 'outline' : 'primary'}
+            label={t('sync.signOut')}
+            onPress={signOut.run}
+          />
+        </>
       }
     >
       <EmptyState

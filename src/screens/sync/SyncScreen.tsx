@@ -15,8 +15,10 @@ import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { useSyncSummary } from '../../hooks/useSyncSummary';
 import { translateError } from '../../i18n/errors';
 import { selectIsOffline, selectQueueItems } from '../../redux/selectors/sync';
+import { selectDrafts } from '../../redux/selectors/tasks';
 import { retryItems } from '../../redux/thunks/queue';
 import { formatDateTime } from '../../utils/dates';
+import { DraftList } from './DraftList';
 import { QueueItemCard } from './QueueItemCard';
 
 export function SyncScreen(): JSX.Element {
@@ -25,6 +27,7 @@ export function SyncScreen(): JSX.Element {
   const { engine } = useMemberRuntime();
   const { label, tone, icon } = useSyncSummary();
   const items = useStoreSelector(selectQueueItems);
+  const drafts = Object.values(useStoreSelector(selectDrafts));
   const isOffline = useStoreSelector(selectIsOffline);
   const isConnected = useStoreSelector(state => state.connection.isConnected);
   const pullError = useStoreSelector(state => state.connection.pullError);
@@ -79,12 +82,19 @@ export function SyncScreen(): JSX.Element {
             {failure && <Notice tone="danger" message={failure} />}
           </Stack>
         }
+        ListFooterComponent={
+          drafts.length > 0 ? <DraftList drafts={drafts} /> : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            illustration={isOffline ? 'offline' : 'tasks'}
-            title={t('sync.empty.title')}
-            message={t(isOffline ? 'sync.empty.offline' : 'sync.empty.message')}
-          />
+          drafts.length > 0 ? null : (
+            <EmptyState
+              illustration={isOffline ? 'offline' : 'tasks'}
+              title={t('sync.empty.title')}
+              message={t(
+                isOffline ? 'sync.empty.offline' : 'sync.empty.message',
+              )}
+            />
+          )
         }
       />
     </StackScreen>

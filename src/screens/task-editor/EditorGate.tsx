@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/states/EmptyState';
+import { CacheGate } from '../../containers/CacheGate';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreSelector } from '../../hooks/store';
 import { selectActiveSites } from '../../redux/selectors/sites';
@@ -33,24 +34,26 @@ export function EditorGate({
   }
   return (
     <StackScreen title={title} isScrollable>
-      {isNew ? (
-        <EmptyState
-          illustration="sites"
-          title={t('taskEditor.noSites.title')}
-          message={t('taskEditor.noSites.message')}
-          actionLabel={t('taskEditor.noSites.action')}
-          actionIcon={Plus}
-          onAction={() => navigation.navigate('SiteEditor', {})}
-        />
-      ) : (
-        <EmptyState
-          illustration="search"
-          title={t('taskEditor.missing.title')}
-          message={t('taskEditor.missing.message')}
-          actionLabel={t('common.back')}
-          onAction={() => navigation.goBack()}
-        />
-      )}
+      <CacheGate>
+        {isNew ? (
+          <EmptyState
+            illustration="sites"
+            title={t('taskEditor.noSites.title')}
+            message={t('taskEditor.noSites.message')}
+            actionLabel={t('taskEditor.noSites.action')}
+            actionIcon={Plus}
+            onAction={() => navigation.navigate('SiteEditor', {})}
+          />
+        ) : (
+          <EmptyState
+            illustration="search"
+            title={t('taskEditor.missing.title')}
+            message={t('taskEditor.missing.message')}
+            actionLabel={t('common.back')}
+            onAction={() => navigation.goBack()}
+          />
+        )}
+      </CacheGate>
     </StackScreen>
   );
 }

@@ -4,15 +4,14 @@ import { useEffect, useState, type JSX, type ReactNode } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { useToast } from '../../components/feedback/useToast';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { ConfirmDialog } from '../../components/sheets/ConfirmDialog';
 import { DiscardGuard } from '../../containers/DiscardGuard';
+import { SaveFooter } from '../../containers/SaveFooter';
 import { StackScreen } from '../../containers/StackScreen';
-import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreDispatch } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
@@ -124,17 +123,12 @@ export function EditorScreen<TValues extends ScheduleValues>({
     later: getCopy('scopeLater'),
   };
   const footer = (
-    <>
-      {commit.errorMessage && (
-        <Notice tone="danger" message={commit.errorMessage} />
-      )}
-      <Button
-        label={isNew ? getCopy('create') : t('common.save')}
-        isLoading={commit.isPending}
-        disabled={outcome !== null}
-        onPress={form.handleSubmit(submitValues)}
-      />
-    </>
+    <SaveFooter
+      label={isNew ? getCopy('create') : t('common.save')}
+      action={commit}
+      isSaved={outcome !== null}
+      onPress={form.handleSubmit(submitValues)}
+    />
   );
 
   return (
@@ -150,7 +144,7 @@ export function EditorScreen<TValues extends ScheduleValues>({
           />
         )
       }
-      footer={isReadOnly ? <SubscriptionNotice /> : footer}
+      footer={footer}
       isScrollable
     >
       <FormProvider {...form}>

@@ -86,5 +86,5 @@ export function SeriesCard({ series, onPress }: SeriesCardProps): JSX.Element {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
-  member: { marginLeft: spacing.xs },
+  member: { flexShrink: 1, marginLeft: spacing.xs },
 });

@@ -12,6 +12,7 @@ import { useRow } from '../../hooks/useRow';
 import { selectSiteOptions } from '../../redux/selectors/sites';
 import type { RouteProps, Routes } from '../../types/routes/routes';
 import { HOUR_MS, toMoment } from '../../utils/dates';
+import { MAX_PHOTO_COUNT } from '../../utils/task-status';
 import { AssignmentFields } from './AssignmentFields';
 import { EditorGate } from './EditorGate';
 import { EditorScreen } from './EditorScreen';
@@ -21,7 +22,6 @@ import {
   buildTaskValues,
   createTaskSchema,
   MAX_INSTRUCTIONS_LENGTH,
-  MAX_PHOTO_COUNT,
   MAX_TITLE_LENGTH,
   type TaskTarget,
   type TaskValues,
@@ -169,6 +169,6 @@ export function TaskEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 4 },
-  time: { flex: 3 },
+  date: { flex: 3 },
+  time: { flex: 2 },
 });

@@ -16,6 +16,7 @@ import { useRow } from '../../hooks/useRow';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectSiteOptions } from '../../redux/selectors/sites';
 import type { RouteProps } from '../../types/routes/routes';
+import { MissingSiteState } from '../sites/MissingSiteState';
 import { CopySeriesSheet } from './CopySeriesSheet';
 import { SeriesCard } from './SeriesCard';
 import { useSiteSeries } from './useSiteSeries';
@@ -41,6 +42,13 @@ export function TaskSeriesListScreen({
     navigation.navigate('TaskEditor', { siteId, isRepeating: true });
   }
 
+  if (!site) {
+    return (
+      <StackScreen title={t('taskEditor.series.title')} isScrollable>
+        <MissingSiteState />
+      </StackScreen>
+    );
+  }
   return (
     <StackScreen
       title={t('taskEditor.series.title')}
@@ -80,7 +88,7 @@ export function TaskSeriesListScreen({
         )}
         {...useSyncRefresh()}
         ListHeaderComponent={
-          site && seriesList.length > 0 ? (
+          seriesList.length > 0 ? (
             <Stack gap="sm">
               {site.archived && (
                 <Notice

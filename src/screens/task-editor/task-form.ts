@@ -6,6 +6,7 @@ import type { TaskSeries } from '../../types/schedules';
 import { pickChangedFields } from '../../utils/collections';
 import { formatTime } from '../../utils/dates';
 import { createId } from '../../utils/ids';
+import { MAX_PHOTO_COUNT } from '../../utils/task-status';
 import {
   getLocalDate,
   resolveInstant,
@@ -24,7 +25,6 @@ import {
 
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_INSTRUCTIONS_LENGTH = 2000;
-export const MAX_PHOTO_COUNT = 5;
 
 export interface TaskValues extends ScheduleValues {
   title: string;

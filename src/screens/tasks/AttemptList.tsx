@@ -55,7 +55,7 @@ export interface AttemptListProps {
   siteId: string;
   /** Newest first. */
   attempts: Submission[];
-  /** The submit form already shows the newest attempt's rejection. */
+  /** Set it when the screen already shows the newest attempt's rejection or failure. */
   isLatestOutcomeHidden?: boolean;
 }
 

@@ -14,12 +14,13 @@ import { Typography } from '../../components/text/Typography';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
-import { useLocationFix } from '../../hooks/useLocationFix';
+import { useLivePosition } from '../../hooks/useLivePosition';
 import { usePermission } from '../../hooks/usePermission';
 import { selectSiteTimeZone } from '../../redux/selectors/identity';
 import { selectIsOffline } from '../../redux/selectors/sync';
+import { selectDrafts } from '../../redux/selectors/tasks';
 import { removeDraftPhoto, submitDraft } from '../../redux/thunks/drafts';
-import type { TaskProgress } from '../../utils/task-status';
+import { MAX_PHOTO_COUNT, type TaskProgress } from '../../utils/task-status';
 import { AttemptList, AttemptOutcome } from './AttemptList';
 import { CaptureTile } from './CaptureTile';
 import { LocationNotice } from './LocationNotice';
@@ -28,7 +29,6 @@ import { TaskSummary } from './TaskSummary';
 import { useDraftNote } from './useDraftNote';
 import { usePhotoCapture } from './usePhotoCapture';
 
-const MAX_PHOTO_COUNT = 5;
 const MAX_NOTE_LENGTH = 500;
 
 export interface SubmitTaskViewProps {
@@ -53,25 +53,25 @@ export function SubmitTaskView({
     selectSiteTimeZone(state, task.siteId),
   );
   const photos =
-    useStoreSelector(state => state.queue.draftsByTaskId[task.id]?.photos) ??
-    [];
-  const { note, setNote, flushNote } = useDraftNote(task);
+    useStoreSelector(state => selectDrafts(state)[task.id]?.photos) ?? [];
+  const {
+    note,
+    setNote,
+    flushNote,
+    errorMessage: noteError,
+  } = useDraftNote(task);
   const capture = usePhotoCapture(task, flushNote);
   const locationPermission = usePermission('location');
-  const location = useLocationFix(locationPermission.status === 'granted');
+  const { recentFix } = useLivePosition(
+    locationPermission.status === 'granted',
+  );
 
   const removePhoto = useAction((photoId: string) =>
     dispatch(removeDraftPhoto(task, photoId)),
   );
   const submit = useAction(async () => {
     await flushNote();
-    await dispatch(
-      submitDraft(
-        task,
-        note,
-        location?.status === 'located' ? location.fix : null,
-      ),
-    );
+    await dispatch(submitDraft(task, note, recentFix));
     showToast({
       message: t(
         isOffline ? 'tasks.proof.savedOffline' : 'tasks.proof.submitted',
@@ -83,7 +83,10 @@ export function SubmitTaskView({
 
   const missingCount = task.photosRequired - photos.length;
   const errorMessage =
-    submit.errorMessage ?? capture.errorMessage ?? removePhoto.errorMessage;
+    submit.errorMessage ??
+    capture.errorMessage ??
+    removePhoto.errorMessage ??
+    noteError;
 
   const footer = (
     <>
@@ -95,7 +98,7 @@ export function SubmitTaskView({
       )}
       <Button
         label={t('tasks.proof.submit')}
-        disabled={missingCount > 0}
+        disabled={missingCount > 0 || capture.isPending}
         onPress={submit.run}
       />
     </>

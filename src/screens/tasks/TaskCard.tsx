@@ -18,9 +18,13 @@ import {
   selectMemberId,
   selectSiteTimeZone,
 } from '../../redux/selectors/identity';
+import { getItemPhotos } from '../../redux/selectors/sync';
+import { selectDrafts } from '../../redux/selectors/tasks';
 import { radii } from '../../themes/tokens';
 import { formatShortDate, formatTime } from '../../utils/dates';
-import { STATUS_TONES, type TaskProgress } from '../../utils/task-status';
+import type { TaskProgress } from '../../utils/task-status';
+import { buildTaskChip } from './task-chip';
+import { useStoppedSubmission } from './useStoppedSubmission';
 
 export interface TaskCardProps {
   progress: TaskProgress;
@@ -33,7 +37,7 @@ function useTaskDetailText({
 }: TaskProgress): string {
   const { t } = useTranslation();
   const isOwn = useStoreSelector(selectMemberId) === task.assigneeId;
-  const draft = useStoreSelector(state => state.queue.draftsByTaskId[task.id]);
+  const draft = useStoreSelector(state => selectDrafts(state)[task.id]);
   const assignee = useRow('members', task.assigneeId);
   const reviewer = useRow('members', attempt?.reviewerId);
 
@@ -70,11 +74,15 @@ export function TaskCard({ progress }: TaskCardProps): JSX.Element {
   const detailText = useTaskDetailText(progress);
   const dueDate = formatShortDate(task.dueAt, timeZone);
   const isDueToday = dueDate === formatShortDate(useNow(), timeZone);
-  const photo = attempts[0]?.photos[0];
+  const stoppedItem = useStoppedSubmission(progress);
+  const chip = buildTaskChip(t, status, stoppedItem);
+  const photo = stoppedItem
+    ? getItemPhotos(stoppedItem)[0]
+    : attempts[0]?.photos[0];
 
   return (
     <Card
-      stripeTone={STATUS_TONES[status]}
+      stripeTone={chip.tone}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     >
       <Row gap="md">
@@ -87,17 +95,14 @@ export function TaskCard({ progress }: TaskCardProps): JSX.Element {
             {task.title}
           </Typography>
           <Row gap="sm">
-            <Chip
-              label={t(`tasks.status.${status}`)}
-              tone={STATUS_TONES[status]}
-            />
+            <Chip {...chip} />
             <Typography
               variant="caption"
               color="textSecondary"
               numberOfLines={1}
               style={styles.texts}
             >
-              {detailText}
+              {stoppedItem ? t('tasks.stopped.hint') : detailText}
             </Typography>
           </Row>
         </Stack>

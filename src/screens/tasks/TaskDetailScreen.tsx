@@ -9,14 +9,17 @@ import { CacheGate } from '../../containers/CacheGate';
 import { StackScreen } from '../../containers/StackScreen';
 import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreSelector } from '../../hooks/store';
+import { useCanManage } from '../../hooks/useCanManage';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useNow } from '../../hooks/useNow';
 import { useRow } from '../../hooks/useRow';
-import { selectHasRole, selectMemberId } from '../../redux/selectors/identity';
-import { selectTaskProgress } from '../../redux/selectors/tasks';
+import { selectMemberId } from '../../redux/selectors/identity';
+import { selectStoppedSubmission } from '../../redux/selectors/sync';
+import { selectDrafts, selectTaskProgress } from '../../redux/selectors/tasks';
 import type { RouteProps } from '../../types/routes/routes';
 import { isDone } from '../../utils/task-status';
 import { AttemptList } from './AttemptList';
+import { SavedDraft } from './SavedDraft';
 import { SubmitTaskView } from './SubmitTaskView';
 import { TaskSummary } from './TaskSummary';
 
@@ -29,17 +32,18 @@ export function TaskDetailScreen({
   const nowMs = useNow();
   const isReadOnly = useIsReadOnly();
   const memberId = useStoreSelector(selectMemberId);
-  const isManager = useStoreSelector(state => selectHasRole(state, 'manager'));
+  const canManage = useCanManage();
   const progress = useStoreSelector(state =>
     selectTaskProgress(state, taskId, nowMs),
   );
-  const hasDraft = useStoreSelector(
-    state => taskId in state.queue.draftsByTaskId,
+  const draft = useStoreSelector(state => selectDrafts(state)[taskId]);
+  const isSendingStopped = useStoreSelector(
+    state => selectStoppedSubmission(state, taskId)?.state === 'failed',
   );
   const storedTask = useRow('tasks', taskId);
   const isActive = storedTask !== undefined && !storedTask.deleted;
 
-  if (!progress || !(isActive || hasDraft)) {
+  if (!progress || !(isActive || draft)) {
     return (
       <StackScreen title={t('tasks.detail.title')} isScrollable>
         <CacheGate>
@@ -57,7 +61,7 @@ export function TaskDetailScreen({
 
   const { task, status, attempts } = progress;
   const isAssigned = isActive && task.assigneeId === memberId;
-  const editButton = isManager && isActive && !isReadOnly && (
+  const editButton = canManage && isActive && (
     <IconButton
       icon={Pencil}
       label={t('tasks.detail.edit')}
@@ -65,7 +69,7 @@ export function TaskDetailScreen({
     />
   );
 
-  if (!isReadOnly && (hasDraft || (isAssigned && !isDone(status)))) {
+  if (!isReadOnly && (draft || (isAssigned && !isDone(status)))) {
     return (
       <SubmitTaskView
         key={taskId}
@@ -84,13 +88,18 @@ export function TaskDetailScreen({
       <Stack gap="md">
         <TaskSummary progress={progress} />
         {isReadOnly && <SubscriptionNotice />}
-        {attempts.length === 0 && !isDone(status) && (
+        {draft && <SavedDraft draft={draft} />}
+        {!draft && attempts.length === 0 && !isDone(status) && (
           <Notice
             tone="neutral"
             message={t('tasks.detail.noProof', { count: task.photosRequired })}
           />
         )}
-        <AttemptList siteId={task.siteId} attempts={attempts} />
+        <AttemptList
+          siteId={task.siteId}
+          attempts={attempts}
+          isLatestOutcomeHidden={isSendingStopped}
+        />
       </Stack>
     </StackScreen>
   );

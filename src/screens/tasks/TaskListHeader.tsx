@@ -1,10 +1,10 @@
 import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProgressBar } from '../../components/indicators/ProgressBar';
 import { PageTitle } from '../../components/layout/PageTitle';
 import { Stack } from '../../components/layout/Stack';
 import { Typography } from '../../components/text/Typography';
-import type { TaskProgress } from '../../utils/task-status';
+import { countDone, type TaskProgress } from '../../utils/task-status';
+import { TaskProgressBar } from './TaskProgressBar';
 
 export interface TaskListHeaderProps {
   title: string;
@@ -21,17 +21,10 @@ export function TaskListHeader({
   children,
 }: TaskListHeaderProps): JSX.Element {
   const { t } = useTranslation();
-  const approvedCount = tasks.filter(
-    ({ status }) => status === 'approved',
-  ).length;
-  const submittedCount = tasks.filter(
-    ({ status }) => status === 'submitted',
-  ).length;
   const doneLabel = t('tasks.list.done', {
-    done: approvedCount + submittedCount,
+    done: countDone(tasks),
     total: tasks.length,
   });
-  const hasTasks = tasks.length > 0;
 
   return (
     <Stack gap="sm">
@@ -39,22 +32,13 @@ export function TaskListHeader({
         title={title}
         action={
           action ??
-          (hasTasks && (
+          (tasks.length > 0 && (
             <Typography color="textSecondary">{doneLabel}</Typography>
           ))
         }
       />
       {children}
-      {hasTasks && (
-        <ProgressBar
-          total={tasks.length}
-          label={doneLabel}
-          segments={[
-            { value: approvedCount, tone: 'success' },
-            { value: submittedCount, tone: 'warning' },
-          ]}
-        />
-      )}
+      <TaskProgressBar tasks={tasks} label={doneLabel} />
     </Stack>
   );
 }

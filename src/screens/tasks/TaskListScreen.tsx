@@ -3,24 +3,26 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
-import { Notice } from '../../components/indicators/Notice';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
 import { EmptyState } from '../../components/states/EmptyState';
-import { SkeletonList } from '../../components/states/SkeletonList';
 import { CacheGate } from '../../containers/CacheGate';
+import { DaySwitcher } from '../../containers/DaySwitcher';
+import { QueryGate } from '../../containers/QueryGate';
+import { QueryNotice } from '../../containers/QueryNotice';
 import { TabScreen } from '../../containers/TabScreen';
 import { useStoreSelector } from '../../hooks/store';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
+import { useCanManage } from '../../hooks/useCanManage';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectHasRole } from '../../redux/selectors/identity';
-import { selectRows } from '../../redux/selectors/tables';
+import { selectSites } from '../../redux/selectors/sites';
 import type { TaskFilter } from '../../redux/selectors/tasks';
 import { SetupList } from '../setup/SetupList';
 import { PendingSeriesList } from '../task-editor/PendingSeriesList';
 import { buildTaskListRows } from './task-list-rows';
 import { TaskListHeader } from './TaskListHeader';
 import { TaskListItem } from './TaskListItem';
-import { TeamTaskControls } from './TeamTaskControls';
 import { useDayTasks } from './useDayTasks';
 
 export function TaskListScreen(): JSX.Element {
@@ -29,11 +31,8 @@ export function TaskListScreen(): JSX.Element {
   const isReviewer = useStoreSelector(state =>
     selectHasRole(state, 'supervisor'),
   );
-  const isManager = useStoreSelector(state => selectHasRole(state, 'manager'));
-  const hasSites = useStoreSelector(
-    state => selectRows(state, 'sites').length > 0,
-  );
-  const canCreate = !useIsReadOnly() && isManager;
+  const hasSites = useStoreSelector(selectSites).length > 0;
+  const canCreate = useCanManage();
   const [teamFilter, setTeamFilter] = useState<TaskFilter>('team');
   const [teamDayOffset, setTeamDayOffset] = useState(0);
   const filter = isReviewer ? teamFilter : 'mine';
@@ -52,41 +51,45 @@ export function TaskListScreen(): JSX.Element {
   }
 
   const header = (
-    <TaskListHeader
-      title={t(isReviewer ? 'navigation.tabs.tasks' : 'tasks.list.today')}
-      tasks={tasks}
-      action={
-        canCreate ? (
-          <IconButton
-            variant="accent"
-            icon={Plus}
-            label={t('tasks.list.newTask')}
-            onPress={createTask}
+    <Stack gap="sm">
+      <TaskListHeader
+        title={t(isReviewer ? 'navigation.tabs.tasks' : 'tasks.list.today')}
+        tasks={tasks}
+        action={
+          canCreate ? (
+            <IconButton
+              variant="accent"
+              icon={Plus}
+              label={t('tasks.list.newTask')}
+              onPress={createTask}
+            />
+          ) : undefined
+        }
+      >
+        <SetupList />
+        {isReviewer && hasSites && (
+          <>
+            <SegmentedControl
+              label={t('tasks.list.filter')}
+              value={filter}
+              onChange={setTeamFilter}
+              options={[
+                { value: 'team', label: t('tasks.list.team') },
+                { value: 'mine', label: t('tasks.list.mine') },
+              ]}
+            />
+            <DaySwitcher dayOffset={dayOffset} onChange={setTeamDayOffset} />
+          </>
+        )}
+        {query && rows.length > 0 && (
+          <QueryNotice
+            query={query}
+            offlineMessage={t('tasks.list.offlineDay')}
           />
-        ) : undefined
-      }
-    >
-      <SetupList />
-      {isReviewer && hasSites && (
-        <TeamTaskControls
-          filter={filter}
-          dayOffset={dayOffset}
-          onFilterChange={setTeamFilter}
-          onDayOffsetChange={setTeamDayOffset}
-        />
-      )}
-      {query?.errorMessage && (
-        <Notice
-          tone="warning"
-          message={
-            query.isOffline ? t('tasks.list.offlineDay') : query.errorMessage
-          }
-          actionLabel={t('common.retry')}
-          onPress={query.refetch}
-        />
-      )}
+        )}
+      </TaskListHeader>
       <PendingSeriesList />
-    </TaskListHeader>
+    </Stack>
   );
 
   const emptyState = (
@@ -105,7 +108,6 @@ export function TaskListScreen(): JSX.Element {
       />
     </CacheGate>
   );
-  const isDayUnknown = query !== null && !query.data;
 
   return (
     <TabScreen>
@@ -117,11 +119,7 @@ export function TaskListScreen(): JSX.Element {
         {...useSyncRefresh()}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          isDayUnknown ? (
-            <>{query.isFetching && <SkeletonList />}</>
-          ) : (
-            emptyState
-          )
+          query ? <QueryGate query={query}>{emptyState}</QueryGate> : emptyState
         }
       />
     </TabScreen>

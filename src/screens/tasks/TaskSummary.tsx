@@ -22,12 +22,11 @@ import {
   formatTime,
   HOUR_MS,
 } from '../../utils/dates';
-import {
-  isDone,
-  STATUS_TONES,
-  type TaskProgress,
-} from '../../utils/task-status';
+import { isDone, type TaskProgress } from '../../utils/task-status';
 import { RepeatChip } from '../task-editor/RepeatChip';
+import { StoppedSubmissionNotice } from './StoppedSubmissionNotice';
+import { buildTaskChip } from './task-chip';
+import { useStoppedSubmission } from './useStoppedSubmission';
 
 const RELATIVE_TIME_LIMIT_MS = 12 * HOUR_MS;
 
@@ -35,9 +34,8 @@ export interface TaskSummaryProps {
   progress: TaskProgress;
 }
 
-export function TaskSummary({
-  progress: { task, status },
-}: TaskSummaryProps): JSX.Element {
+export function TaskSummary({ progress }: TaskSummaryProps): JSX.Element {
+  const { task, status } = progress;
   const { t } = useTranslation();
   const nowMs = useNow();
   const site = useRow('sites', task.siteId);
@@ -46,6 +44,8 @@ export function TaskSummary({
   const timeZone = useStoreSelector(state =>
     selectSiteTimeZone(state, task.siteId),
   );
+  const stoppedItem = useStoppedSubmission(progress);
+  const chip = buildTaskChip(t, status, stoppedItem);
   const isImminent =
     !isDone(status) &&
     Math.abs(Date.parse(task.dueAt) - nowMs) < RELATIVE_TIME_LIMIT_MS;
@@ -59,7 +59,7 @@ export function TaskSummary({
   return (
     <Stack gap="md">
       <Row gap="sm" wrap>
-        <Chip label={t(`tasks.status.${status}`)} tone={STATUS_TONES[status]} />
+        <Chip {...chip} />
         {task.seriesId && <RepeatChip seriesId={task.seriesId} />}
       </Row>
       <Typography variant="display" role="heading">
@@ -76,6 +76,7 @@ export function TaskSummary({
           <IconText icon={User} text={assignee.name} />
         )}
       </Row>
+      {stoppedItem && <StoppedSubmissionNotice item={stoppedItem} />}
       {task.instructions !== '' && (
         <Card>
           <Typography variant="paragraph">{task.instructions}</Typography>

@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from '../../utils/collections';
 import {
-  isDone,
+  countDone,
   type TaskProgress,
   type TaskStatus,
 } from '../../utils/task-status';
@@ -43,12 +43,11 @@ export function buildTaskListRows(
     sortedTasks,
     ({ task }) => task.siteId,
   )) {
-    const doneCount = siteTasks.filter(({ status }) => isDone(status)).length;
     rows.push({
       type: 'site',
       key: siteId,
       siteId,
-      doneCount,
+      doneCount: countDone(siteTasks),
       taskCount: siteTasks.length,
     });
     rows.push(...siteTasks.map(toTaskRow));

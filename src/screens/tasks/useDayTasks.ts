@@ -40,9 +40,7 @@ export function useDayTasks(filter: TaskFilter, dayOffset: number): DayTasks {
       : selectTasksDueIn(state, filter, nowMs, range),
   );
   const earlierTasks = useStoreSelector(state =>
-    dayOffset === 0 && filter === 'mine'
-      ? selectTodayTasks(state, filter, nowMs).earlier
-      : NO_TASKS,
+    dayOffset === 0 ? selectTodayTasks(state, filter, nowMs).earlier : NO_TASKS,
   );
   return { range, tasks, earlierTasks, query: isCached ? null : query };
 }

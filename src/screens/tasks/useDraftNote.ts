@@ -1,46 +1,68 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useServices } from '../../hooks/contexts';
+import { useTranslation } from 'react-i18next';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
+import { translateError } from '../../i18n/errors';
+import { selectDrafts } from '../../redux/selectors/tasks';
 import { saveDraftNote } from '../../redux/thunks/drafts';
+import type { ErrorCode } from '../../types/queue';
 import type { Task } from '../../types/rows';
+import { toCodedError } from '../../utils/errors';
 
 const SAVE_DELAY_MS = 400;
 
 export interface DraftNote {
   note: string;
   setNote: (note: string) => void;
-  /** Saves typed text now. Call it before the camera opens and before Submit. */
+  /** Saves typed text now, or rejects. Call it before the camera opens and before Submit. */
   flushNote: () => Promise<void>;
+  /** Set while the typed text could not be saved. */
+  errorMessage: string | undefined;
 }
 
 export function useDraftNote(task: Task): DraftNote {
+  const { t } = useTranslation();
   const dispatch = useStoreDispatch();
-  const { crashReports } = useServices();
   const savedNote = useStoreSelector(
-    state => state.queue.draftsByTaskId[task.id]?.note ?? '',
+    state => selectDrafts(state)[task.id]?.note ?? '',
   );
   const [note, setTypedNote] = useState(savedNote);
+  const [errorCode, setErrorCode] = useState<ErrorCode>();
   const unsavedNote = useRef<string | null>(null);
 
   const flushNote = useCallback(async () => {
     const text = unsavedNote.current;
-    unsavedNote.current = null;
-    if (text !== null) {
-      // Submit sends the typed text itself, and reports a full disk to the member.
-      await dispatch(saveDraftNote(task, text)).catch(crashReports.recordError);
+    if (text === null) {
+      return;
     }
-  }, [dispatch, crashReports, task]);
+    await dispatch(saveDraftNote(task, text));
+    setErrorCode(undefined);
+    // The member may have typed more during the write.
+    if (unsavedNote.current === text) {
+      unsavedNote.current = null;
+    }
+  }, [dispatch, task]);
+
+  const autosaveNote = useCallback(() => {
+    flushNote().catch(error => setErrorCode(toCodedError(error).code));
+  }, [flushNote]);
 
   useEffect(() => {
-    const timer = setTimeout(flushNote, SAVE_DELAY_MS);
+    const timer = setTimeout(autosaveNote, SAVE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [note, flushNote]);
-  useEffect(() => () => void flushNote(), [flushNote]);
+  }, [note, autosaveNote]);
+
+  // Leaving the screen within SAVE_DELAY_MS of typing saves too.
+  useEffect(() => autosaveNote, [autosaveNote]);
 
   function setNote(text: string): void {
     unsavedNote.current = text;
     setTypedNote(text);
   }
 
-  return { note, setNote, flushNote };
+  return {
+    note,
+    setNote,
+    flushNote,
+    errorMessage: errorCode && translateError(t, errorCode),
+  };
 }

@@ -7,6 +7,8 @@ import type { Task } from '../../types/rows';
 
 export interface PhotoCapture {
   takePhoto: () => void;
+  /** True until the photo is in the draft. A Submit before then would leave it out. */
+  isPending: boolean;
   isDenied: boolean;
   errorMessage: string | undefined;
   openSettings: () => void;
@@ -20,26 +22,27 @@ export function usePhotoCapture(
   const dispatch = useStoreDispatch();
   const permission = usePermission('camera');
   const [isPrimerVisible, setIsPrimerVisible] = useState(false);
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasDenied, setWasDenied] = useState(false);
 
   const capture = useAction(async () => {
     setIsPrimerVisible(false);
     await beforeCapture();
     const isGranted = (await permission.request()) === 'granted';
-    setWasRefused(
+    setWasDenied(
       !isGranted || (await dispatch(captureDraftPhoto(task))) === 'denied',
     );
   });
 
   return {
     takePhoto: () =>
-      permission.status === 'requestable' && !wasRefused
+      permission.status === 'requestable' && !wasDenied
         ? setIsPrimerVisible(true)
         : void capture.run(),
-    isDenied: permission.status === 'blocked' || wasRefused,
+    isPending: capture.isPending,
+    isDenied: permission.status === 'blocked' || wasDenied,
     errorMessage: capture.errorMessage,
     openSettings() {
-      setWasRefused(false);
+      setWasDenied(false);
       permission.openSettings();
     },
     primer: {
