@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorNotice } from '../components/indicators/ErrorNotice';
 import { Notice } from '../components/indicators/Notice';
 import { useStoreSelector } from '../hooks/store';
 import { selectIsOffline } from '../redux/selectors/sync';
@@ -17,7 +18,7 @@ export function AccountActionNotice({
   const isOffline = useStoreSelector(selectIsOffline);
 
   if (errorMessage) {
-    return <Notice tone="danger" message={errorMessage} />;
+    return <ErrorNotice message={errorMessage} />;
   }
   return isOffline ? (
     <Notice tone="warning" icon={CloudOff} message={t('settings.offline')} />

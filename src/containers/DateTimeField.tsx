@@ -8,8 +8,8 @@ import {
   type SelectFieldProps,
 } from '../components/inputs/SelectField';
 import { useServices } from '../hooks/contexts';
-import { capitalize } from '../utils/capitalize';
 import { moment } from '../utils/dates';
+import { capitalize } from '../utils/text';
 import { formatLocalDate } from '../utils/wall-clock';
 
 const PICKER_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };

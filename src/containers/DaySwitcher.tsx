@@ -4,7 +4,7 @@ import { PeriodSwitcher } from '../components/inputs/PeriodSwitcher';
 import { useStoreSelector } from '../hooks/store';
 import { useNow } from '../hooks/useNow';
 import { selectCompany } from '../redux/selectors/identity';
-import { capitalize } from '../utils/capitalize';
+import { capitalize } from '../utils/text';
 import { addDays, formatLocalDate, getLocalDate } from '../utils/wall-clock';
 
 export interface DaySwitcherProps {

@@ -7,7 +7,7 @@ import {
   formatCalendarPeriod,
   getCalendarPeriod,
 } from '../utils/calendar-period';
-import { capitalize } from '../utils/capitalize';
+import { capitalize } from '../utils/text';
 
 export interface MonthSwitcherProps {
   /** 0 is the current month in the company's time zone, and -1 the one before. */

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { Button } from '../components/buttons/Button';
-import { Notice } from '../components/indicators/Notice';
+import { ErrorNotice } from '../components/indicators/ErrorNotice';
 import type { Action } from '../hooks/useAction';
 import { useIsReadOnly } from '../hooks/useIsReadOnly';
 import { SubscriptionNotice } from './SubscriptionNotice';
@@ -25,9 +25,7 @@ export function SaveFooter({
   }
   return (
     <>
-      {action.errorMessage && (
-        <Notice tone="danger" message={action.errorMessage} />
-      )}
+      <ErrorNotice message={action.errorMessage} />
       <Button
         label={label}
         isLoading={action.isPending}

@@ -12,8 +12,8 @@ import { useSyncSummary } from '../hooks/useSyncSummary';
 import { selectCurrentMember } from '../redux/selectors/identity';
 import { canRetry, selectQueueItems } from '../redux/selectors/sync';
 import { spacing } from '../themes/tokens';
-import { capitalize } from '../utils/capitalize';
 import { formatDay } from '../utils/dates';
+import { capitalize } from '../utils/text';
 import { SubscriptionNotice } from './SubscriptionNotice';
 
 export function TabHeader(): JSX.Element {

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import { capitalize } from './capitalize';
 import { moment } from './dates';
+import { capitalize } from './text';
 
 export const REPEATS = ['none', 'daily', 'weekdays', 'weekly'] as const;
 export type Repeat = (typeof REPEATS)[number];

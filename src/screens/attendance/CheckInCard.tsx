@@ -19,9 +19,9 @@ import {
   needsAttention,
   type CheckIn,
 } from '../../utils/attendance';
-import { capitalize } from '../../utils/capitalize';
 import { formatShortDate, toMoment } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
+import { capitalize } from '../../utils/text';
 import { CheckInChips } from './CheckInChips';
 import { useCheckInContext } from './useCheckInContext';
 

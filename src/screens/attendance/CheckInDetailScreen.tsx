@@ -26,9 +26,9 @@ import {
   needsEstimate,
   type CheckIn,
 } from '../../utils/attendance';
-import { capitalize } from '../../utils/capitalize';
 import { formatDay, formatTime } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
+import { capitalize } from '../../utils/text';
 import { CheckInChips } from './CheckInChips';
 import { CheckInHistory } from './CheckInHistory';
 import { CheckOutEstimateSheet } from './CheckOutEstimateSheet';

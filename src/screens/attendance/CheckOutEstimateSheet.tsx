@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Stack } from '../../components/layout/Stack';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { Typography } from '../../components/text/Typography';
@@ -101,9 +101,7 @@ export function CheckOutEstimateSheet({
             timeZone={timeZone}
           />
         )}
-        {save.errorMessage && (
-          <Notice tone="danger" message={save.errorMessage} />
-        )}
+        <ErrorNotice message={save.errorMessage} />
       </Stack>
     </BottomSheet>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { EdgeFade } from '../../components/layout/EdgeFade';
 import { Stack } from '../../components/layout/Stack';
@@ -78,9 +79,7 @@ export function CheckInView({ Frame }: CheckInViewProps): JSX.Element {
       <Notice tone="neutral" message={t('checkIn.readOnly')} />
     ) : (
       <>
-        {tap.errorMessage && (
-          <Notice tone="danger" message={tap.errorMessage} />
-        )}
+        <ErrorNotice message={tap.errorMessage} />
         <Button
           variant={checkInHere ? 'outline' : 'primary'}
           label={t(checkInHere ? 'checkIn.checkOut' : 'checkIn.checkIn')}

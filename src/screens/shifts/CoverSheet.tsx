@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { OptionList } from '../../components/sheets/OptionList';
 import { Typography } from '../../components/text/Typography';
@@ -74,9 +74,7 @@ export function CoverSheet({ shift, onClose }: CoverSheetProps): JSX.Element {
 
   const footer = (
     <>
-      {cover.errorMessage && (
-        <Notice tone="danger" message={cover.errorMessage} />
-      )}
+      <ErrorNotice message={cover.errorMessage} />
       <Button
         label={
           chosenMember

@@ -13,8 +13,8 @@ import { useRow } from '../../hooks/useRow';
 import { formatShiftPeriod } from '../../i18n/attendance';
 import { selectSiteTimeZone } from '../../redux/selectors/identity';
 import type { Shift } from '../../types/schedules';
-import { capitalize } from '../../utils/capitalize';
 import { formatShortDate, toMoment } from '../../utils/dates';
+import { capitalize } from '../../utils/text';
 
 export interface ShiftCardProps {
   shift: Shift;

@@ -16,9 +16,9 @@ import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { useNow } from '../../hooks/useNow';
 import { useRow } from '../../hooks/useRow';
 import { formatShiftPeriod } from '../../i18n/attendance';
-import { capitalize } from '../../utils/capitalize';
 import { formatDay } from '../../utils/dates';
 import { canWorkAt } from '../../utils/schedules';
+import { capitalize } from '../../utils/text';
 import { RepeatChip } from '../task-editor/RepeatChip';
 import { CoverSheet } from './CoverSheet';
 

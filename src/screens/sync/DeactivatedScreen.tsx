@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Notice } from '../../components/indicators/Notice';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Screen } from '../../components/layout/Screen';
 import { Stack } from '../../components/layout/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -25,9 +25,7 @@ export function DeactivatedScreen(): JSX.Element {
       {...useSyncRefresh()}
       footer={
         <>
-          {signOut.errorMessage && (
-            <Notice tone="danger" message={signOut.errorMessage} />
-          )}
+          <ErrorNotice message={signOut.errorMessage} />
           <Button
             variant={items.length > 0 ? 'outline' : 'primary'}
             label={t('sync.signOut')}

@@ -2,6 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { List } from '../../components/lists/List';
@@ -79,7 +80,7 @@ export function SyncScreen(): JSX.Element {
                 message={t('sync.savedOnPhone')}
               />
             )}
-            {failure && <Notice tone="danger" message={failure} />}
+            <ErrorNotice message={failure} />
           </Stack>
         }
         ListFooterComponent={

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
 import { FormMultiSelectField } from '../../components/forms/FormMultiSelectField';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import type { Option } from '../../components/inputs/option';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
@@ -144,9 +145,7 @@ export function CopySeriesSheet({
           message={t('taskEditor.copy.duplicates', { count: duplicateCount })}
         />
       )}
-      {copy.errorMessage && (
-        <Notice tone="danger" message={copy.errorMessage} />
-      )}
+      <ErrorNotice message={copy.errorMessage} />
     </BottomSheet>
   );
 }

@@ -5,6 +5,7 @@ import type { JSX, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { useToast } from '../../components/feedback/useToast';
+import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { TextField } from '../../components/inputs/TextField';
 import { SectionHeader } from '../../components/layout/SectionHeader';
@@ -90,7 +91,7 @@ export function SubmitTaskView({
 
   const footer = (
     <>
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
+      <ErrorNotice message={errorMessage} />
       {missingCount > 0 && (
         <Typography variant="caption" color="textSecondary" align="center">
           {t('tasks.proof.photosMissing', { count: missingCount })}
