@@ -18,10 +18,10 @@ export function selectOption(phone: Phone, name: string) {
   return phone.getByRole('radio', { name }).first().click();
 }
 
-/** Holds the requests that match `url`. Resolves once the route is in place. */
+/** Leaves the requests that match `url` unanswered until `failRequests`. */
 export async function holdRequests(phone: Phone, url: string) {
   const heldRoutes: Route[] = [];
-  await phone.route(url, route => void heldRoutes.push(route));
+  await phone.route(url, route => heldRoutes.push(route));
   return {
     failRequests: () =>
       Promise.all(heldRoutes.splice(0).map(route => refuseRoute(route, 429))),

@@ -1,11 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Building2 from 'lucide-react-native/icons/building-2';
-import User from 'lucide-react-native/icons/user';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/feedback/useToast';
-import { FormSelectField } from '../../components/forms/FormSelectField';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
@@ -16,11 +13,7 @@ import { SaveFooter } from '../../containers/SaveFooter';
 import { StackScreen } from '../../containers/StackScreen';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
-import {
-  selectCheckInsByMember,
-  selectCheckInSites,
-  selectSiteColleagues,
-} from '../../redux/selectors/attendance';
+import { selectCheckInsByMember } from '../../redux/selectors/attendance';
 import {
   selectCompany,
   selectCurrentMember,
@@ -31,20 +24,19 @@ import type { OperationInput } from '../../types/queue';
 import type { RouteProps } from '../../types/routes/routes';
 import { canConfirmHours } from '../../utils/attendance';
 import { createId } from '../../utils/ids';
-import { hasSite } from '../../utils/roles';
 import {
   convertToTypedHours,
   isSamePeriod,
   resolveWorkPeriod,
 } from '../../utils/typed-hours';
 import { getLocalDate } from '../../utils/wall-clock';
-import { getDefaultSiteId } from '../task-editor/schedule-form';
 import {
   createHoursSchema,
   hasAllTimes,
   MAX_REASON_LENGTH,
   type HoursFormValues,
 } from './hours-form';
+import { ManualEntryFields } from './ManualEntryFields';
 import { WorkPeriodTotal } from './WorkPeriodTotal';
 
 export function HoursEditorScreen({
@@ -59,18 +51,11 @@ export function HoursEditorScreen({
   const company = useStoreSelector(selectCompany);
   const members = useStoreSelector(state => selectTable(state, 'members'));
   const sites = useStoreSelector(state => selectTable(state, 'sites'));
-  const colleagues = useStoreSelector(selectSiteColleagues);
-  const activeSites = useStoreSelector(selectCheckInSites);
   const listMemberCheckIns = useStoreSelector(selectCheckInsByMember);
   const getSiteTimeZone = (siteId: string) =>
     (sites[siteId] ?? company).timeZone;
 
-  function listMemberSites(id: string): typeof activeSites {
-    const member = members[id];
-    return activeSites.filter(site => !member || hasSite(member, site.id));
-  }
-
-  const { control, handleSubmit, watch, formState } = useForm<HoursFormValues>({
+  const form = useForm<HoursFormValues>({
     resolver: zodResolver(
       createHoursSchema(t, {
         editor,
@@ -88,14 +73,15 @@ export function HoursEditorScreen({
         }
       : {
           memberId,
-          siteId: getDefaultSiteId(listMemberSites(memberId)),
+          siteId: '',
           date: date ?? getLocalDate(Date.now(), company.timeZone),
           inTime: '',
           outTime: '',
           reason: '',
         },
   });
-  const values = watch();
+  const { control, handleSubmit, formState } = form;
+  const values = form.watch();
   const timeZone = getSiteTimeZone(values.siteId);
   const memberName = members[values.memberId]?.name ?? '';
   const period = hasAllTimes(values)
@@ -168,31 +154,7 @@ export function HoursEditorScreen({
             </Typography>
           </Stack>
         ) : (
-          <>
-            <FormSelectField
-              control={control}
-              name="memberId"
-              icon={User}
-              label={t('attendance.editor.person')}
-              placeholder={t('attendance.day.choosePerson')}
-              options={colleagues
-                .filter(
-                  member => !values.siteId || hasSite(member, values.siteId),
-                )
-                .map(({ id, name }) => ({ value: id, label: name }))}
-            />
-            <FormSelectField
-              control={control}
-              name="siteId"
-              icon={Building2}
-              label={t('attendance.editor.site')}
-              placeholder={t('checkIn.chooseSite')}
-              options={listMemberSites(values.memberId).map(({ id, name }) => ({
-                value: id,
-                label: name,
-              }))}
-            />
-          </>
+          <ManualEntryFields form={form} />
         )}
         <FormDateTimeField
           control={control}

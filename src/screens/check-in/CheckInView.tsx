@@ -119,12 +119,6 @@ export function CheckInView({ Frame }: CheckInViewProps): JSX.Element {
           position={position.recentFix}
           onSelect={chooseSite}
         />
-        <CheckInFigures
-          site={site}
-          timeZone={timeZone}
-          position={position}
-          checkIn={checkInHere}
-        />
         {question.checkIn && (
           <Notice
             tone="warning"
@@ -146,6 +140,12 @@ export function CheckInView({ Frame }: CheckInViewProps): JSX.Element {
           canShowPrimer={!question.isOpen}
           isPromptVisible={isPromptVisible}
           onClosePrompt={() => setIsPromptVisible(false)}
+        />
+        <CheckInFigures
+          site={site}
+          timeZone={timeZone}
+          position={position}
+          checkIn={checkInHere}
         />
       </Stack>
       {question.checkIn && question.isOpen && (

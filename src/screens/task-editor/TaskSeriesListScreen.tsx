@@ -33,6 +33,7 @@ export function TaskSeriesListScreen({
     option => option.value !== siteId,
   );
   const isReadOnly = useIsReadOnly();
+  const refreshProps = useSyncRefresh();
   const [isCopying, setIsCopying] = useState(false);
   const canAdd = !isReadOnly && !!site && !site.archived;
   const canCopy =
@@ -86,7 +87,7 @@ export function TaskSeriesListScreen({
             }
           />
         )}
-        {...useSyncRefresh()}
+        {...refreshProps}
         ListHeaderComponent={
           seriesList.length > 0 ? (
             <Stack gap="sm">

@@ -36,7 +36,7 @@ export interface EditorContext<TValues, TTarget = EditTarget> {
   getTimeZone: (siteId: string) => string;
 }
 
-export function getWeekdays({ repeat, weekdays }: ScheduleValues): number[] {
+function getWeekdays({ repeat, weekdays }: ScheduleValues): number[] {
   return listRepeatWeekdays(repeat, weekdays);
 }
 
