@@ -38,7 +38,8 @@ export function usePermission(name: PermissionName): Permission {
       setStatus(result);
       return result;
     },
-    openSettings: () =>
-      void permissions.openSettings().catch(crashReports.recordError),
+    openSettings() {
+      permissions.openSettings().catch(crashReports.recordError);
+    },
   };
 }

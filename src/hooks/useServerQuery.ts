@@ -39,6 +39,10 @@ export function useServerQuery<TPath extends PathOf<'get'>>(
     isFetching,
     isOffline: errorCode === 'network',
     errorMessage: errorCode && translateError(t, errorCode),
-    refetch: () => void (isActive && refetch()),
+    refetch() {
+      if (isActive) {
+        void refetch();
+      }
+    },
   };
 }

@@ -17,5 +17,5 @@ export function useSyncRefresh(): RefreshProps {
     setIsRefreshing(false);
   }
 
-  return { isRefreshing, onRefresh: () => void refresh() };
+  return { isRefreshing, onRefresh: refresh };
 }

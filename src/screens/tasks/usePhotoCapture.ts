@@ -37,7 +37,7 @@ export function usePhotoCapture(
     takePhoto: () =>
       permission.status === 'requestable' && !wasDenied
         ? setIsPrimerVisible(true)
-        : void capture.run(),
+        : capture.run(),
     isPending: capture.isPending,
     isDenied: permission.status === 'blocked' || wasDenied,
     errorMessage: capture.errorMessage,
