@@ -49,13 +49,13 @@ export function AbsenceCard({
         <Avatar name={memberName} size="small" />
         <Stack gap="xs" style={styles.fill}>
           <Stack>
-            <Typography variant="bodyStrong" numberOfLines={1}>
+            <Typography variant="bodyStrong" numberOfLines={2}>
               {memberName}
             </Typography>
             <Typography
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {isSiteShown ? `${period} · ${siteName}` : period}
             </Typography>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import {
   buildMember,
@@ -16,7 +17,7 @@ async function openManualEntry() {
     member: OWNER,
     rows: { sites: [clinic], members: [clinicStaff] },
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Sites' }));
+  await openTab('Sites');
   fireEvent.press(await screen.findByRole('radio', { name: 'Attendance' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Add hours' }));
 }

@@ -4,13 +4,14 @@ import {
   buildCurrentShift,
   getTimeAgo,
 } from '../../../dev/testing/attendance-rows';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildCompany } from '../../../dev/testing/rows';
 import type { TestPhoneOptions } from '../../../dev/testing/test-phone';
 
 async function openCheckInTab(options: TestPhoneOptions = {}) {
   const phone = await renderApp(options);
-  fireEvent.press(screen.getByRole('tab', { name: 'Check-in' }));
+  await openTab('Check-in');
   await screen.findByText('Inside the site');
   return phone;
 }
@@ -49,7 +50,7 @@ test('asks when the member left, and suggests the end of their shift', async () 
       shifts: [shift],
     },
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Check-in' }));
+  await openTab('Check-in');
 
   fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
 

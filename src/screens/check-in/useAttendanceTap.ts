@@ -36,6 +36,7 @@ export function useAttendanceTap(
       message: t('site' in tap ? 'checkIn.checkedIn' : 'checkIn.checkedOut', {
         time,
       }),
+      placement: 'top',
     });
     void locationResult.then(
       ({ status }) => status === 'denied' && onLocationDenied(),

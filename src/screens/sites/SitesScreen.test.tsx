@@ -4,13 +4,14 @@ import {
   buildShiftAlert,
   getTimeAgo,
 } from '../../../dev/testing/attendance-rows';
+import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildCompany, MANAGER, SITE } from '../../../dev/testing/rows';
 import type { TestPhoneOptions } from '../../../dev/testing/test-phone';
 
 async function openSitesTab(options: TestPhoneOptions = {}) {
   const phone = await renderApp({ member: MANAGER, ...options });
-  fireEvent.press(screen.getByRole('tab', { name: 'Sites' }));
+  await openTab('Sites');
   await screen.findByText('Not in yet');
   return phone;
 }

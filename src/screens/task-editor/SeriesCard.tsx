@@ -12,7 +12,6 @@ import { Typography } from '../../components/text/Typography';
 import { useStoreSelector } from '../../hooks/store';
 import { useRow } from '../../hooks/useRow';
 import { selectIsSeriesPending } from '../../redux/selectors/schedules';
-import { spacing } from '../../themes/tokens';
 import type { TaskSeries } from '../../types/schedules';
 import { hasSite } from '../../utils/roles';
 import { formatLocalDate, trimSeconds } from '../../utils/wall-clock';
@@ -45,6 +44,15 @@ export function SeriesCard({ series, onPress }: SeriesCardProps): JSX.Element {
           <Typography variant="bodyStrong" numberOfLines={2}>
             {series.title}
           </Typography>
+          {!needsMember && (
+            <Typography
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+            >
+              {member.name}
+            </Typography>
+          )}
           <Row gap="xs" wrap>
             <RepeatChip seriesId={series.id} />
             {isPending && (
@@ -64,17 +72,8 @@ export function SeriesCard({ series, onPress }: SeriesCardProps): JSX.Element {
                 })}
               />
             )}
-            {needsMember ? (
+            {needsMember && (
               <Chip tone="danger" label={t('taskEditor.series.needsMember')} />
-            ) : (
-              <Typography
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.member}
-              >
-                {member.name}
-              </Typography>
             )}
           </Row>
         </Stack>
@@ -86,5 +85,4 @@ export function SeriesCard({ series, onPress }: SeriesCardProps): JSX.Element {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
-  member: { flexShrink: 1, marginLeft: spacing.xs },
 });

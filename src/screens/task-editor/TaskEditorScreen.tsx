@@ -30,8 +30,8 @@ import { useEditorContext } from './useEditorContext';
 
 const DEFAULT_LEAD_MS = 3 * HOUR_MS;
 const DEFAULT_DUE_HOUR = 22;
-// With large text, the two fields wrap onto separate lines.
-const DATE_FIELD_WIDTH = 176;
+// On a narrow phone or with large text, the two fields wrap onto separate lines.
+const DATE_FIELD_WIDTH = 200;
 const TIME_FIELD_WIDTH = 132;
 
 /** On the hour: two to three hours from now, or in the evening of the day at `dayMs`. */
