@@ -5,6 +5,7 @@ import type { TestCompany } from './support/company';
 import { expect, test } from './support/fixtures';
 import type { TestMember } from './support/member';
 import type { Phone } from './support/phone';
+import { pressButton, pressExactButton } from './support/steps';
 
 function addDailySeries({ owner, site, staff }: TestCompany) {
   const dueMs = Date.now() + HOUR_MS;
@@ -36,13 +37,9 @@ async function listTaskTitles(member: TestMember) {
     .map(task => task.title);
 }
 
-function tapButton(phone: Phone, name: string | RegExp) {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
-
 async function editTask(phone: Phone, title: string) {
   await phone.getByText(title, { exact: true }).click();
-  await tapButton(phone, 'Edit task');
+  await pressExactButton(phone, 'Edit task');
 }
 
 async function openShifts(phone: Phone) {
@@ -58,10 +55,10 @@ test("a repeating task created offline reaches the cleaner's phone", async ({
   const phone = await openPhone(company.manager);
   await expect(phone.getByText(/^Synced/)).toBeVisible();
   await phone.setAirplaneMode(true);
-  await tapButton(phone, 'New task');
+  await pressExactButton(phone, 'New task');
   await phone.getByLabel('Title').fill('Lobby');
   await phone.getByRole('radio', { name: 'Daily' }).click();
-  await tapButton(phone, 'Create task');
+  await pressExactButton(phone, 'Create task');
   await expect(
     phone.getByRole('button', { name: /Lobby.*Waiting to send/ }),
   ).toHaveCount(1);
@@ -79,14 +76,14 @@ test("a task is due in the site's zone, whatever the phone's", async ({
   const phone = await openPhone(company.manager, { timezoneId: 'Asia/Tokyo' });
   const date = getLocalDate(Date.now() + 48 * HOUR_MS, company.site.timeZone);
   await expect(phone.getByText(/^Synced/)).toBeVisible();
-  await tapButton(phone, 'New task');
+  await pressExactButton(phone, 'New task');
   await phone.getByLabel('Title').fill('Lobby');
-  await tapButton(phone, /^Due date/);
+  await pressButton(phone, /^Due date/);
   await phone.pickDateTime(date);
-  await tapButton(phone, /^Due time/);
+  await pressButton(phone, /^Due time/);
   await phone.pickDateTime('22:00');
 
-  await tapButton(phone, 'Create task');
+  await pressExactButton(phone, 'Create task');
 
   await expect
     .poll(async () =>
@@ -110,8 +107,8 @@ for (const [scope, expectedTitles] of [
     await editTask(phone, 'Lobby');
     await phone.getByLabel('Title').fill('Atrium');
 
-    await tapButton(phone, 'Save');
-    await tapButton(phone, scope);
+    await pressExactButton(phone, 'Save');
+    await pressExactButton(phone, scope);
 
     await expect
       .poll(async () => (await listTaskTitles(company.staff)).slice(0, 2))
@@ -127,8 +124,8 @@ test('deleting this and later tasks returns to the empty list', async ({
   const phone = await openPhone(company.manager);
   await editTask(phone, 'Lobby');
 
-  await tapButton(phone, 'Delete task');
-  await tapButton(phone, 'This and later tasks');
+  await pressExactButton(phone, 'Delete task');
+  await pressExactButton(phone, 'This and later tasks');
 
   await expect(phone.getByText('No tasks assigned today')).toBeVisible();
   await expect.poll(() => listTaskTitles(company.staff)).toEqual([]);
@@ -144,11 +141,11 @@ test("copies a site's repeating tasks to another site", async ({
   const phone = await openPhone(company.owner);
   await expect(phone.getByText(/^Synced/)).toBeVisible();
   await phone.openLink(`siteattest://sites/${company.site.id}/repeating-tasks`);
-  await tapButton(phone, 'Copy to another site');
-  await tapButton(phone, /^Copy to:/);
+  await pressExactButton(phone, 'Copy to another site');
+  await pressButton(phone, /^Copy to:/);
   await phone.getByRole('radio', { name: clinic.name }).click();
 
-  await tapButton(phone, 'Copy 1 task');
+  await pressExactButton(phone, 'Copy 1 task');
 
   await expect.poll(() => listTaskTitles(cleaner)).toContain('Lobby');
 });
@@ -159,12 +156,12 @@ test('a repeating night shift reaches its member', async ({
 }) => {
   const phone = await openPhone(company.manager);
   await openShifts(phone);
-  await tapButton(phone, 'Create shift');
-  await tapButton(phone, /^End:/);
+  await pressExactButton(phone, 'Create shift');
+  await pressButton(phone, /^End:/);
   await phone.pickDateTime('02:00');
   await phone.getByRole('radio', { name: 'Daily' }).click();
 
-  await tapButton(phone, 'Create shift');
+  await pressExactButton(phone, 'Create shift');
 
   await expect(
     phone.getByRole('button', { name: /Ana Ruiz, .*18:00 – 02:00/ }).first(),
@@ -184,11 +181,11 @@ test('covering a shift moves its task to a member of another site', async ({
   const newcomerPhone = await openPhone(newcomer);
   const phone = await openPhone(company.manager);
   await openShifts(phone);
-  await tapButton(phone, /^Ana Ruiz, /);
-  await tapButton(phone, 'Find cover');
+  await pressButton(phone, /^Ana Ruiz, /);
+  await pressExactButton(phone, 'Find cover');
   await phone.getByRole('radio', { name: 'Lena Park' }).click();
 
-  await tapButton(phone, 'Give the shift to Lena Park');
+  await pressExactButton(phone, 'Give the shift to Lena Park');
 
   await expect(newcomerPhone.getByText(task.title)).toBeVisible();
   await expect(absentPhone.getByText('No tasks assigned today')).toBeVisible();
@@ -204,11 +201,11 @@ test('a check-out reminder is scheduled only while checked in', async ({
     phone.evaluate(() => window.phone.notificationTray.getState().scheduled);
   await phone.getByRole('tab', { name: 'Check-in' }).click();
 
-  await tapButton(phone, 'Check in');
+  await pressExactButton(phone, 'Check in');
   await expect
     .poll(listReminders)
     .toMatchObject([{ title: 'Your shift has ended' }]);
-  await tapButton(phone, 'Check out');
+  await pressExactButton(phone, 'Check out');
 
   await expect.poll(listReminders).toEqual([]);
 });

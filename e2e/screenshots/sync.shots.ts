@@ -55,6 +55,7 @@ test('a deactivated member with unsent work', async ({
   await holdRequests(phone, '**/photos');
   await phone.setAirplaneMode(false);
   await expect(phone.getByText(t('sync.deactivated.title'))).toBeVisible();
+  await expect(phone.getByText(t('tasks.proof.savedOffline'))).toBeHidden();
   await capture(phone, 'sync-deactivated');
 });
 

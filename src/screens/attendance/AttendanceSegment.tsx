@@ -109,7 +109,10 @@ export function AttendanceSegment({
       {...useSyncRefresh()}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={
-        <QueryGate query={query}>
+        <QueryGate
+          query={query}
+          offlineMessage={t('attendance.hours.offlineEmpty')}
+        >
           <EmptyState
             illustration="schedule"
             title={t('attendance.day.emptyTitle')}

@@ -76,7 +76,10 @@ export function MemberHoursScreen({
         {...useSyncRefresh()}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <QueryGate query={query}>
+          <QueryGate
+            query={query}
+            offlineMessage={t('attendance.hours.offlineEmpty')}
+          >
             <EmptyState
               illustration="schedule"
               title={t('attendance.hours.emptyTitle', {

@@ -35,7 +35,7 @@ export function DeactivatedScreen(): JSX.Element {
       }
     >
       <EmptyState
-        illustration="people"
+        illustration="error"
         title={t('sync.deactivated.title')}
         message={t(
           items.length > 0

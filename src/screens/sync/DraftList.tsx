@@ -3,9 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { JSX } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Notice } from '../../components/indicators/Notice';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
+import { ListRow } from '../../components/lists/ListRow';
 import { spacing } from '../../themes/tokens';
 import type { Draft } from '../../types/queue';
 
@@ -17,15 +17,14 @@ export function DraftList({ drafts }: DraftListProps): JSX.Element {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Stack gap="sm" style={styles.list}>
+    <Stack style={styles.list}>
       <SectionHeader title={t('sync.drafts')} />
       {drafts.map(({ task, photos }) => (
-        <Notice
+        <ListRow
           key={task.id}
-          tone="neutral"
           icon={Camera}
           title={task.title}
-          message={t('tasks.card.draft', {
+          subtitle={t('tasks.card.draft', {
             taken: photos.length,
             count: task.photosRequired,
           })}

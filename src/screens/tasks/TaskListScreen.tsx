@@ -119,7 +119,16 @@ export function TaskListScreen(): JSX.Element {
         {...useSyncRefresh()}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          query ? <QueryGate query={query}>{emptyState}</QueryGate> : emptyState
+          query ? (
+            <QueryGate
+              query={query}
+              offlineMessage={t('tasks.list.offlineEmptyDay')}
+            >
+              {emptyState}
+            </QueryGate>
+          ) : (
+            emptyState
+          )
         }
       />
     </TabScreen>
