@@ -87,9 +87,12 @@ async function captureScaledText(
   path: string,
   fontScale: number,
 ): Promise<void> {
-  const styleTag = await page.addStyleTag({
-    content: await buildFontScaleCss(page, fontScale),
-  });
+  const content = await buildFontScaleCss(page, fontScale);
+  // A mail or a server page has none of the app's text.
+  if (content === '') {
+    return;
+  }
+  const styleTag = await page.addStyleTag({ content });
   await waitUntilDomIsIdle(page);
   await page.screenshot({ path });
   await styleTag.evaluate((element: Element) => element.remove());

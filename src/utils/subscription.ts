@@ -1,6 +1,7 @@
 import type { Company } from '../types/rows';
 import type { Plan, SubscriptionStatus } from '../types/subscription';
 import { DAY_MS } from './dates';
+import { capitalize } from './text';
 
 /** The server applies the same rule to the same dates. */
 export function deriveSubscriptionStatus(
@@ -47,5 +48,5 @@ export function choosePlan(
 
 /** A plan's name is its capitalized id, so it is known offline too. */
 export function getPlanName(planId: string): string {
-  return planId.charAt(0).toUpperCase() + planId.slice(1);
+  return capitalize(planId);
 }

@@ -33,6 +33,7 @@ export function Toast({
         {
           backgroundColor: colors[`${tone}Tint`],
           borderColor: colors[tone],
+          boxShadow: `0 4px 16px ${colors.scrim}`,
           opacity: progress,
           transform: [{ translateY }],
         },

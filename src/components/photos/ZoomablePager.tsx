@@ -1,5 +1,10 @@
 import { useState, type JSX, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -25,25 +30,28 @@ export function ZoomablePager({
   dotsBottomInset = 0,
 }: ZoomablePagerProps): JSX.Element {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
-  const { gesture, pageIndex, showPage, animatedValues } = usePagerGestures({
-    pageCount,
-    initialIndex,
-    viewport,
-  });
+  const { gesture, pageIndex, showPage, resetZoom, animatedValues } =
+    usePagerGestures({
+      pageCount,
+      initialIndex,
+      viewport,
+    });
   const { position, scale, x, y } = animatedValues;
   const mountedIndexes = [pageIndex - 1, pageIndex, pageIndex + 1].filter(
     index => index >= 0 && index < pageCount,
   );
 
+  function handleLayout(event: LayoutChangeEvent): void {
+    setViewport(event.nativeEvent.layout);
+    // The zoom's offset is valid only for the viewport that it was clamped to.
+    resetZoom();
+  }
+
   return (
     // Android needs a gesture root inside a Modal; a nested root is harmless elsewhere.
     <GestureHandlerRootView style={styles.fill}>
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          onLayout={event => setViewport(event.nativeEvent.layout)}
-          style={styles.fill}
-        >
+        <View collapsable={false} onLayout={handleLayout} style={styles.fill}>
           {mountedIndexes.map(index => {
             const isCurrent = index === pageIndex;
             const translateX = position.interpolate({

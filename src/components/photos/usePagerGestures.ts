@@ -29,6 +29,7 @@ interface PagerGestures {
   gesture: ComposedGesture;
   pageIndex: number;
   showPage: (index: number) => void;
+  resetZoom: () => void;
   /** `position` is the fractional page index; the others transform the current page. */
   animatedValues: Record<'position' | keyof Zoom, Animated.Value>;
 }
@@ -150,5 +151,11 @@ export function usePagerGestures({
   });
 
   const gesture = useSimultaneousGestures(pan, pinch, doubleTap);
-  return { gesture, pageIndex, showPage, animatedValues };
+  return {
+    gesture,
+    pageIndex,
+    showPage,
+    resetZoom: () => setZoom(NO_ZOOM),
+    animatedValues,
+  };
 }

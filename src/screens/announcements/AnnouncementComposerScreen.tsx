@@ -1,24 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type JSX } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { Button } from '../../components/buttons/Button';
 import { FormTextField } from '../../components/forms/FormTextField';
-import { ErrorNotice } from '../../components/indicators/ErrorNotice';
 import { Notice } from '../../components/indicators/Notice';
 import { Stack } from '../../components/layout/Stack';
 import { DiscardGuard } from '../../containers/DiscardGuard';
+import { SaveFooter } from '../../containers/SaveFooter';
 import { StackScreen } from '../../containers/StackScreen';
-import { SubscriptionNotice } from '../../containers/SubscriptionNotice';
 import { useStoreDispatch, useStoreSelector } from '../../hooks/store';
 import { useAction } from '../../hooks/useAction';
-import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { selectCompany } from '../../redux/selectors/identity';
 import { selectIsOffline } from '../../redux/selectors/sync';
 import { enqueueOperation } from '../../redux/thunks/queue';
@@ -48,7 +44,7 @@ export function AnnouncementComposerScreen(): JSX.Element {
   const dispatch = useStoreDispatch();
   const company = useStoreSelector(selectCompany);
   const isOffline = useStoreSelector(selectIsOffline);
-  const isReadOnly = useIsReadOnly();
+
   const [isSaved, setIsSaved] = useState(false);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(buildAnnouncementSchema(t)),
@@ -65,18 +61,13 @@ export function AnnouncementComposerScreen(): JSX.Element {
     setIsSaved(true);
   });
 
-  const footer = isReadOnly ? (
-    <SubscriptionNotice />
-  ) : (
-    <Stack gap="sm">
-      <ErrorNotice message={sending.errorMessage} />
-      <Button
-        icon={Send}
-        label={t('announcements.composer.send')}
-        isLoading={sending.isPending || isSaved}
-        onPress={handleSubmit(values => sending.run(values))}
-      />
-    </Stack>
+  const footer = (
+    <SaveFooter
+      label={t('announcements.composer.send')}
+      action={sending}
+      isSaved={isSaved}
+      onPress={handleSubmit(values => sending.run(values))}
+    />
   );
 
   return (

@@ -13,12 +13,13 @@ import { useStoreSelector } from '../../hooks/store';
 import { useIsReadOnly } from '../../hooks/useIsReadOnly';
 import { selectReviewQueue } from '../../redux/selectors/review';
 import { spacing } from '../../themes/tokens';
-import { formatDateTime, formatTime, toMoment } from '../../utils/dates';
+import { formatDateTime, formatTime } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
+import { getLocalDate } from '../../utils/wall-clock';
 import { AttemptOutcome } from '../tasks/AttemptList';
 import { PhotoGrid } from '../tasks/PhotoGrid';
 import { Byline } from './Byline';
-import type { EvidenceEntry } from './evidence-entry';
+import { formatFullDate, type EvidenceEntry } from './evidence-entry';
 import { FactChips } from './FactChips';
 import { listFacts } from './submission-facts';
 import { useEntryDetails } from './useEntryDetails';
@@ -74,7 +75,7 @@ export function AttemptRecord({
     <Stack gap="sm">
       <SectionHeader
         title={t('tasks.attempt.title', { position })}
-        detail={toMoment(capturedAt, timeZone).format('ddd, D MMM YYYY')}
+        detail={formatFullDate(getLocalDate(capturedAt, timeZone))}
       />
       <AttemptOutcome attempt={submission} />
       <PhotoGrid photos={submission.photos} timeZone={timeZone} />

@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Stack } from '../../components/layout/Stack';
 import { formatTime } from '../../utils/dates';
-import { formatLocalDate, getLocalDate } from '../../utils/wall-clock';
-import { SUBMISSION_TONES, type EvidenceEntry } from './evidence-entry';
+import { getLocalDate } from '../../utils/wall-clock';
+import {
+  formatFullDate,
+  SUBMISSION_TONES,
+  type EvidenceEntry,
+} from './evidence-entry';
 import { listFlagFacts } from './submission-facts';
 import { SubmissionCard } from './SubmissionCard';
 import { useEntryDetails, useEntryTimeZone } from './useEntryDetails';
@@ -36,9 +40,7 @@ export function HistoryItem({
 
   return (
     <Stack gap="sm">
-      {date !== previousDate && (
-        <SectionHeader title={formatLocalDate(date, 'ddd, D MMM YYYY')} />
-      )}
+      {date !== previousDate && <SectionHeader title={formatFullDate(date)} />}
       <SubmissionCard
         submission={submission}
         details={isMemberHidden ? [siteName] : [memberName, siteName]}
