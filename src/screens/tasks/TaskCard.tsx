@@ -20,7 +20,7 @@ import {
 } from '../../redux/selectors/identity';
 import { getItemPhotos } from '../../redux/selectors/sync';
 import { selectDrafts } from '../../redux/selectors/tasks';
-import { radii } from '../../themes/tokens';
+import { radii, spacing } from '../../themes/tokens';
 import { formatShortDate, formatTime } from '../../utils/dates';
 import type { TaskProgress } from '../../utils/task-status';
 import { buildTaskChip } from './task-chip';
@@ -94,13 +94,13 @@ export function TaskCard({ progress }: TaskCardProps): JSX.Element {
           <Typography variant="bodyStrong" numberOfLines={2}>
             {task.title}
           </Typography>
-          <Row gap="sm">
+          <Row gap="sm" wrap style={styles.details}>
             <Chip {...chip} />
             <Typography
               variant="caption"
               color="textSecondary"
               numberOfLines={1}
-              style={styles.texts}
+              style={styles.detailText}
             >
               {stoppedItem ? t('tasks.stopped.hint') : detailText}
             </Typography>
@@ -123,5 +123,7 @@ export function TaskCard({ progress }: TaskCardProps): JSX.Element {
 
 const styles = StyleSheet.create({
   texts: { flex: 1 },
+  details: { rowGap: spacing.xs },
+  detailText: { flexShrink: 1 },
   thumbnail: { width: 48, height: 48, borderRadius: radii.card },
 });
