@@ -8,9 +8,8 @@ from hypothesis import HealthCheck, Phase, settings
 from hypothesis import strategies as st
 
 from tests.bad_input.edge_values import ANY_TYPE_VALUES, TEXTS, VALUES_BY_FORMAT, VALUES_BY_TITLE
-from tests.support.api_schema import OPENAPI
+from tests.bad_input.inputs import resolve_schema
 
-SCHEMAS = OPENAPI["components"]["schemas"]
 EXAMPLE_MULTIPLIER = int(os.environ.get("EXAMPLE_MULTIPLIER", "1"))
 NEARBY_HOURS = [-400 * 24, -25, -17, -3, -1, 0, 1, 3, 25, 48, 9 * 24]
 UTC_OFFSETS = [timezone(timedelta(minutes=minutes)) for minutes in (0, -1439, 345, 1439)]
@@ -22,18 +21,9 @@ def limit_examples(example_count):
         derandomize=True,
         deadline=None,
         # Shrinking would repeat each request hundreds of times.
-        phases=[Phase.generate],
+        phases=[Phase.explicit, Phase.generate],
         suppress_health_check=list(HealthCheck),
     )
-
-
-def resolve_schema(schema):
-    """Follow a reference, and drop the null of an optional value."""
-    if "$ref" in schema:
-        return SCHEMAS[schema["$ref"].rsplit("/", 1)[1]]
-    if "anyOf" in schema:
-        return {"title": schema.get("title")} | resolve_schema(schema["anyOf"][0])
-    return schema
 
 
 class Mutator:

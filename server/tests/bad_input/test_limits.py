@@ -134,6 +134,18 @@ async def test_text_of_a_route_is_limited(scenario, name, field_name, limit):
     await assert_limit(attempt, limit)
 
 
+@pytest.mark.parametrize(
+    ("name", "changes"),
+    [
+        ("change_password", {"body": {"newPassword": "x" * 7}}),
+        ("get_report_summary", {"parameters": {"month": "1999-12"}}),
+        ("create_proof_link", {"body": {"startDate": "1999-12-31", "endDate": "1999-12-31"}}),
+    ],
+)
+async def test_value_under_its_minimum_is_refused(scenario, name, changes):
+    assert await send_changed_request(scenario, name, **changes) == "invalid_input"
+
+
 async def test_invite_request_is_limited_to_50_emails(factory, scenario):
     await factory.update(scenario.company, seat_limit=100)
 

@@ -7,12 +7,13 @@ from hypothesis import example, given, note
 from hypothesis import strategies as st
 from PIL import Image
 
+from tests.bad_input.inputs import INPUT_ROUTE_NAMES, build_input_schema, get_permitted_caller
 from tests.bad_input.strategies import Mutator, limit_examples
+from tests.permissions.matrix import ROUTE_MATRIX
 from tests.support.api_schema import ROUTES
 from tests.support.phone import build_jpeg
 from tests.support.valid_requests import build_valid_requests, send_request
 
-CALLER_NAMES = {"upload_photo": "staff", "delete_account": "staff"}
 MALFORMED_BODIES = [
     b"",
     b"{",
@@ -35,17 +36,6 @@ MALFORMED_FORMS = {
 }
 
 
-def build_input_schema(route):
-    """Describe the route's parameters and body as one object."""
-    properties = {}
-    if parameters := route.get("parameters"):
-        schemas = {parameter["name"]: parameter["schema"] for parameter in parameters}
-        properties["parameters"] = {"type": "object", "properties": schemas}
-    for media_type in route.get("requestBody", {}).get("content", {}).values():
-        properties["body"] = media_type["schema"]
-    return {"type": "object", "properties": properties}
-
-
 def build_camera_jpeg():
     exif = Image.Exif()
     exif.update({0x0112: 6, 0x010F: "Camera", 0x011A: 72.0})
@@ -53,12 +43,6 @@ def build_camera_jpeg():
     return build_jpeg(exif=exif)
 
 
-# `test_operations.py` covers the items of a push.
-INPUT_ROUTE_NAMES = [
-    name
-    for name, route in ROUTES.items()
-    if build_input_schema(route)["properties"] and name != "push_items"
-]
 JSON_ROUTE_NAMES = [
     name
     for name, route in ROUTES.items()
@@ -73,7 +57,7 @@ async def test_route_accepts_a_request_or_refuses_it_without_a_change(
     http, scenario_store, foreign_store, name, data
 ):
     scenario = await scenario_store.get_unchanged_scenario()
-    caller = getattr(scenario, CALLER_NAMES.get(name, "owner"))
+    caller = get_permitted_caller(scenario, ROUTE_MATRIX[name])
     request = build_valid_requests(scenario)[name]
     mutator = Mutator(data, scenario, foreign_store.scenario)
     vars(request).update(mutator.mutate_repeatedly(build_input_schema(ROUTES[name]), vars(request)))
@@ -118,7 +102,7 @@ async def test_malformed_token_returns_401(http, token):
 
 @pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @limit_examples(40)
-# A text tag with the type of a number, which Pillow reads but cannot write back.
+# Gives the resolution tag a wrong type, which Pillow reads but cannot write back.
 @example(changes={65: 3})
 @given(changes=st.dictionaries(st.integers(2, 400), st.integers(0, 255), min_size=1, max_size=3))
 async def test_damaged_jpeg_is_refused_or_can_be_downloaded(http, scenario_store, changes):
