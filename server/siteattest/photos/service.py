@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from hashlib import sha256
 from uuid import UUID
 
@@ -12,12 +13,14 @@ from siteattest.errors import DomainError, IdConflictError, NotFoundError
 from siteattest.photos.images import validate_jpeg
 from siteattest.photos.models import Photo
 from siteattest.photos.schemas import PhotoUpload
-from siteattest.photos.storage import PhotoStorage
+from siteattest.photos.storage import PhotoStorage, stage_file
 from siteattest.resources import Resources
 from siteattest.submissions.models import Submission
 from siteattest.submissions.scope import build_submission_scope
 from siteattest.submissions.service import complete_submission
 from siteattest.sync.write import MemberWrite, open_member_write
+
+VALIDATION_EXECUTOR = ThreadPoolExecutor(thread_name_prefix="validate-jpeg")
 
 PHOTOS_QUERY = select(Photo.id, Photo.submission_id, Photo.sha256).where(
     (Photo.submission_id == bindparam("submission_id")) | (Photo.id == bindparam("photo_id"))
@@ -42,11 +45,13 @@ async def get_upload_target(session: AsyncSession, actor: Actor, upload: PhotoUp
 
 def store_file(storage: PhotoStorage, upload: PhotoUpload) -> None:
     content = upload.file.file.read()
+    # Decoding takes about as long as the write and its fsync, so the two run side by side.
+    validation = VALIDATION_EXECUTOR.submit(validate_jpeg, content)
     digest = sha256(content).hexdigest()
     if digest != upload.sha256:
         raise ChecksumMismatchError(f"sha256 is {upload.sha256}, but the file's is {digest}")
-    validate_jpeg(content)
-    storage.save_original(digest, content)
+    with stage_file(storage.get_original_path(digest), content):
+        validation.result()
 
 
 async def record_photo(write: MemberWrite, upload: PhotoUpload) -> None:

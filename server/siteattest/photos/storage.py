@@ -1,6 +1,8 @@
 """Photo files, named by company and digest. These methods block: call them in a thread."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -10,8 +12,12 @@ from siteattest.photos.images import render_jpeg
 THUMBNAIL_EDGE_PX = 480
 
 
-def write_file_durably(path: Path, content: bytes) -> None:
-    """The phone deletes its copy after our response, so the file must survive a power loss."""
+@contextmanager
+def stage_file(path: Path, content: bytes) -> Iterator[None]:
+    """Write `content` on entry. It appears at `path` on exit, unless the block raised.
+
+    The phone deletes its copy after our response, so the file must survive a power loss.
+    """
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
@@ -19,6 +25,7 @@ def write_file_durably(path: Path, content: bytes) -> None:
             file.write(content)
             file.flush()
             os.fsync(file.fileno())
+        yield
         temporary_path.replace(path)
     finally:
         temporary_path.unlink(missing_ok=True)
@@ -27,6 +34,11 @@ def write_file_durably(path: Path, content: bytes) -> None:
         os.fsync(directory_descriptor)
     finally:
         os.close(directory_descriptor)
+
+
+def write_file_durably(path: Path, content: bytes) -> None:
+    with stage_file(path, content):
+        pass
 
 
 @dataclass(frozen=True)
