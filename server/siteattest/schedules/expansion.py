@@ -23,7 +23,7 @@ from siteattest.schedules.recurrence import (
     resolve_instant,
 )
 from siteattest.sites.models import Site
-from siteattest.sync.tables import Filter
+from siteattest.sync.tables import Filter, build_id_filter
 from siteattest.sync.write import CompanyWrite
 
 HORIZON = timedelta(days=7)
@@ -64,7 +64,7 @@ async def load_upcoming_occurrences(
     write: CompanyWrite, model: type[Occurrence], series_ids: Select[UUID]
 ) -> dict[UUID | None, list[Occurrence]]:
     query = select(model).where(
-        model.series_id.in_(series_ids),
+        build_id_filter(model.series_id, series_ids),
         build_upcoming_filter(model, write.now),
         build_changeable_filter(model),
     )
@@ -78,7 +78,7 @@ async def load_used_dates(
     write: CompanyWrite, model: type[Occurrence], series_ids: Select[UUID]
 ) -> dict[UUID | None, set[date | None]]:
     query = select(model.series_id, model.occurrence_date).where(
-        model.series_id.in_(series_ids),
+        build_id_filter(model.series_id, series_ids),
         # Covers yesterday in every time zone.
         model.occurrence_date >= write.now.date() - timedelta(days=2),
     )
@@ -138,4 +138,4 @@ async def refresh_member_schedules(write: CompanyWrite, member_ids: set[UUID]) -
             build_upcoming_filter(occurrence_model, write.now),
         )
         is_own = model.member_id.in_(member_ids) & model.next_expansion_at.is_not(None)
-        await expand_series(write, model, is_own | model.id.in_(covered_series_ids))
+        await expand_series(write, model, is_own | build_id_filter(model.id, covered_series_ids))

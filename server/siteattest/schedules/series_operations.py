@@ -28,6 +28,7 @@ from siteattest.sites.service import get_schedulable_site
 from siteattest.submissions.models import Submission
 from siteattest.sync.batch import Batch, Reference, RowFilter
 from siteattest.sync.operation import Operation
+from siteattest.sync.tables import build_id_filter
 from siteattest.tasks.service import get_managed_row, require_assignable
 
 
@@ -47,7 +48,9 @@ class SeriesRangeOperation(Operation):
         if self.payload.from_date:
             is_candidate |= model.occurrence_date == self.payload.from_date
         is_candidate &= model.series_id == self.entity_id
-        has_candidate_task = Submission.task_id.in_(select(model.id).where(is_candidate))
+        has_candidate_task = build_id_filter(
+            Submission.task_id, select(model.id).where(is_candidate)
+        )
         return [(model, is_candidate), (Submission, has_candidate_task)]
 
     def list_selected_occurrences(self, batch: Batch) -> list[tuple[date, Occurrence]]:

@@ -26,7 +26,9 @@ from siteattest.schemas import Schema
 Filter = ColumnElement[bool]
 
 
-def build_id_filter(column: SQLColumnExpression[UUID], id_query: Select[Any]) -> Filter:
+def build_id_filter(
+    column: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None], id_query: Select[Any]
+) -> Filter:
     """Like `column.in_(id_query)`, but `id_query` runs once, whatever the plan.
 
     With IN, PostgreSQL repeats it per row for a company that its statistics do not know yet.
