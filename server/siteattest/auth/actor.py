@@ -113,8 +113,12 @@ async def load_actor(connection: AsyncConnection | AsyncSession, session_id: UUI
     return build_actor(result.first())
 
 
+# Bounds the wait, so that one stalled connection does not stall every request.
+MAX_BATCH_DELAY_SECONDS = 0.02
+
+
 class ActorLoader:
-    """Loads the actors of requests that arrive together in one query.
+    """Loads the actors of all requests that arrive during one query with the next query.
 
     It caches nothing: a request's query starts after the request has arrived.
     """
@@ -122,6 +126,7 @@ class ActorLoader:
     def __init__(self, engine: AsyncEngine) -> None:
         self._engine = engine
         self._waiting_ids: list[UUID] = []
+        self._previous_query: asyncio.Task[Any] | None = None
         self._next_query: asyncio.Task[dict[UUID, Sequence[Any]]] | None = None
 
     async def load_actor(self, session_id: UUID) -> Actor:
@@ -133,7 +138,10 @@ class ActorLoader:
         return build_actor(rows_by_session_id.get(session_id))
 
     async def _load_waiting_rows(self) -> dict[UUID, Sequence[Any]]:
-        session_ids, self._waiting_ids, self._next_query = self._waiting_ids, [], None
+        if self._previous_query and not self._previous_query.done():
+            await asyncio.wait([self._previous_query], timeout=MAX_BATCH_DELAY_SECONDS)
+        session_ids, self._waiting_ids = self._waiting_ids, []
+        self._previous_query, self._next_query = self._next_query, None
         async with self._engine.connect() as connection:
             rows = await connection.execute(ACTOR_QUERY, {"session_ids": session_ids})
         return {row[0]: row for row in rows}

@@ -1,11 +1,12 @@
+import asyncio
+from collections import ChainMap
 from dataclasses import dataclass
 from datetime import date, timedelta
 from functools import lru_cache
 from itertools import dropwhile
 
-from sqlalchemy import Select, Text, bindparam, cast, func, select, union_all, update
+from sqlalchemy import Row, Select, Text, bindparam, cast, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from siteattest.auth.actor import Actor, build_placeholder_actor
 from siteattest.auth.models import AuthSession
@@ -17,7 +18,10 @@ from siteattest.sync.registry import TABLES
 from siteattest.sync.rows import aggregate_json
 from siteattest.sync.tables import SyncTable, WorkingSet
 
+# The most rows of one table in a page.
 PAGE_SIZE = 5000
+# PostgreSQL serializes a query's rows on one core, and this snapshot can hold thousands.
+REVIEWER_SNAPSHOT_CONNECTION_COUNT = 3
 SYNC_TIME_RESOLUTION = timedelta(minutes=1)
 
 
@@ -53,29 +57,48 @@ def build_page_query(
     return select(aggregate_json(page), func.count(), func.max(cast(page.c.id, Text).collate("C")))
 
 
-async def read_page(
-    connection: AsyncConnection, cursor: Cursor, actor: Actor, utc_date: date
-) -> Page:
-    """Read the tables in order. A row that changes meanwhile is sent again by the next pull."""
+async def read_tables(
+    resources: Resources, tables: list[SyncTable], cursor: Cursor, actor: Actor, utc_date: date
+) -> dict[SyncTable, Row[str, int, str]]:
     position = cursor.position
-    target_revision = position.target_revision if position else actor.head_revision
     snapshot_date = utc_date if cursor.revision is None else None
     parameters = actor._asdict() | {
         "revision": cursor.revision,
         "last_id": position and position.last_id,
+        "row_limit": PAGE_SIZE,
     }
-    json_by_table: dict[str, str] = {}
+    results_by_table = {}
+    async with resources.autocommit_engine.connect() as connection:
+        for table in tables:
+            is_resumed = position is not None and position.table_name == table.name
+            query = build_page_query(table, actor.role, snapshot_date, is_resumed)
+            results_by_table[table] = (await connection.execute(query, parameters)).one()
+    return results_by_table
+
+
+async def read_page(resources: Resources, cursor: Cursor, actor: Actor, utc_date: date) -> Page:
+    """The page ends with the first table that fills `PAGE_SIZE`.
+
+    A row that changes meanwhile is sent again by the next pull.
+    """
+    position = cursor.position
+    tables = list(dropwhile(lambda table: position and table.name != position.table_name, TABLES))
+    is_large = cursor.revision is None and actor.has_role("supervisor")
+    connection_count = REVIEWER_SNAPSHOT_CONNECTION_COUNT if is_large else 1
+    reads = [
+        read_tables(resources, tables[index::connection_count], cursor, actor, utc_date)
+        for index in range(connection_count)
+    ]
+    results_by_table = ChainMap(*await asyncio.gather(*reads))
+
+    target_revision = position.target_revision if position else actor.head_revision
     next_cursor = Cursor(scope_key=cursor.scope_key, revision=target_revision)
-    remaining_count = PAGE_SIZE
-    for table in dropwhile(lambda table: position and table.name != position.table_name, TABLES):
-        is_resumed = position is not None and position.table_name == table.name
-        query = build_page_query(table, actor.role, snapshot_date, is_resumed)
-        result = await connection.execute(query, parameters | {"row_limit": remaining_count})
-        rows_json, row_count, last_id = result.one()
+    json_by_table: dict[str, str] = {}
+    for table in tables:
+        rows_json, row_count, last_id = results_by_table[table]
         if rows_json:
             json_by_table[table.name] = rows_json
-        remaining_count -= row_count
-        if remaining_count == 0:
+        if row_count == PAGE_SIZE:
             next_cursor.revision = cursor.revision
             next_cursor.position = Position(
                 target_revision=target_revision, table_name=table.name, last_id=last_id
@@ -99,5 +122,4 @@ async def pull_page(resources: Resources, actor: Actor, since: str) -> Page:
     cursor = Cursor.resume(since, actor, utc_date)
     if cursor.revision == actor.head_revision:
         return Page({}, cursor)
-    async with resources.autocommit_engine.connect() as connection:
-        return await read_page(connection, cursor, actor, utc_date)
+    return await read_page(resources, cursor, actor, utc_date)
