@@ -13,7 +13,7 @@ from siteattest.errors import DomainError, IdConflictError, NotFoundError
 from siteattest.photos.images import validate_jpeg
 from siteattest.photos.models import Photo
 from siteattest.photos.schemas import PhotoUpload
-from siteattest.photos.storage import PhotoStorage, stage_file
+from siteattest.photos.storage import PhotoStorage
 from siteattest.resources import Resources
 from siteattest.submissions.models import Submission
 from siteattest.submissions.scope import build_submission_scope
@@ -50,7 +50,7 @@ def store_file(storage: PhotoStorage, upload: PhotoUpload) -> None:
     digest = sha256(content).hexdigest()
     if digest != upload.sha256:
         raise ChecksumMismatchError(f"sha256 is {upload.sha256}, but the file's is {digest}")
-    with stage_file(storage.get_original_path(digest), content):
+    with storage.stage_file(storage.get_original_path(digest), content):
         validation.result()
 
 

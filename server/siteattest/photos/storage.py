@@ -12,33 +12,12 @@ from siteattest.photos.images import render_jpeg
 THUMBNAIL_EDGE_PX = 480
 
 
-@contextmanager
-def stage_file(path: Path, content: bytes) -> Iterator[None]:
-    """Write `content` on entry. It appears at `path` on exit, unless the block raised.
-
-    The phone deletes its copy after our response, so the file must survive a power loss.
-    """
-    path.parent.mkdir(parents=True, exist_ok=True)
-    temporary_path = path.with_name(f"{uuid4()}.tmp")
+def sync_directory(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
     try:
-        with temporary_path.open("wb") as file:
-            file.write(content)
-            file.flush()
-            os.fsync(file.fileno())
-        yield
-        temporary_path.replace(path)
+        os.fsync(descriptor)
     finally:
-        temporary_path.unlink(missing_ok=True)
-    directory_descriptor = os.open(path.parent, os.O_RDONLY)
-    try:
-        os.fsync(directory_descriptor)
-    finally:
-        os.close(directory_descriptor)
-
-
-def write_file_durably(path: Path, content: bytes) -> None:
-    with stage_file(path, content):
-        pass
+        os.close(descriptor)
 
 
 @dataclass(frozen=True)
@@ -53,8 +32,32 @@ class PhotoStorage:
     def get_original_path(self, sha256: str) -> Path:
         return self.company_directory / sha256[:2] / f"{sha256}.jpg"
 
+    @contextmanager
+    def stage_file(self, path: Path, content: bytes) -> Iterator[None]:
+        """Write `content` on entry. It appears at `path` on exit, unless the block raised.
+
+        The phone deletes its copy after our response, so the file must survive a power loss.
+        """
+        self.photo_directory.mkdir(parents=True, exist_ok=True)
+        temporary_path = self.photo_directory / f"{uuid4()}.tmp"
+        try:
+            with temporary_path.open("wb") as file:
+                file.write(content)
+                file.flush()
+                os.fsync(file.fileno())
+            yield
+            path.parent.mkdir(parents=True, exist_ok=True)
+            temporary_path.replace(path)
+        finally:
+            temporary_path.unlink(missing_ok=True)
+        sync_directory(path.parent)
+
+    def save_file(self, path: Path, content: bytes) -> None:
+        with self.stage_file(path, content):
+            pass
+
     def save_original(self, sha256: str, content: bytes) -> None:
-        write_file_durably(self.get_original_path(sha256), content)
+        self.save_file(self.get_original_path(sha256), content)
 
     def read_full_size(self, sha256: str) -> bytes:
         return render_jpeg(self.get_original_path(sha256))
@@ -63,5 +66,5 @@ class PhotoStorage:
         original_path = self.get_original_path(sha256)
         thumbnail_path = original_path.with_suffix(".thumbnail.jpg")
         if not thumbnail_path.exists():
-            write_file_durably(thumbnail_path, render_jpeg(original_path, THUMBNAIL_EDGE_PX))
+            self.save_file(thumbnail_path, render_jpeg(original_path, THUMBNAIL_EDGE_PX))
         return thumbnail_path.read_bytes()
