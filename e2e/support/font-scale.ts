@@ -7,7 +7,7 @@ import type { Page } from '@playwright/test';
 export function buildFontScaleCss(page: Page, scale: number): Promise<string> {
   return page.evaluate(multiplier => {
     const elements = document.querySelectorAll<HTMLElement>(
-      ':is([dir], input, textarea):not([role="tablist"] *, [aria-hidden="true"] *)',
+      ':is([dir], [dir] > span, input, textarea):not([role="tablist"] *, [aria-hidden="true"] *)',
     );
     const rules = Array.from(elements, element => {
       const { fontSize, lineHeight } = getComputedStyle(element);

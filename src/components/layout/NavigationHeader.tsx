@@ -33,6 +33,8 @@ export function NavigationHeader({
           variant="heading"
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
           style={styles.title}
         >
           {title}

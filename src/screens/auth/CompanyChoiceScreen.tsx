@@ -53,7 +53,7 @@ export function CompanyChoiceScreen({
     <StackScreen
       title={t('auth.noCompany.title')}
       isScrollable
-      gutter="xxl"
+
       footer={footer}
     >
       <EmptyState
