@@ -52,13 +52,18 @@ export function AbsenceCard({
             <Typography variant="bodyStrong" numberOfLines={2}>
               {memberName}
             </Typography>
-            <Typography
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-            >
-              {isSiteShown ? `${period} · ${siteName}` : period}
+            <Typography variant="caption" color="textSecondary">
+              {period}
             </Typography>
+            {isSiteShown && (
+              <Typography
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+              >
+                {siteName}
+              </Typography>
+            )}
             {alert && !hasEnded && (
               <Typography variant="caption" color="textSecondary">
                 {describeLastSync(t, alert, timeZone)}
