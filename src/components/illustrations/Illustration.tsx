@@ -38,17 +38,23 @@ export type IllustrationName = keyof typeof DRAWINGS;
 
 export interface IllustrationProps {
   name: IllustrationName;
-  size?: number;
+  isCompact?: boolean;
 }
 
-const MAX_SIZE = 176;
-const WINDOW_HEIGHT_RATIO = 0.21;
+const SIZES = { compact: 88, regular: 176 };
+/** In a shorter window, the regular size pushes an empty state's action behind the tab bar. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
-export function Illustration({ name, size }: IllustrationProps): JSX.Element {
+export function Illustration({
+  name,
+  isCompact = false,
+}: IllustrationProps): JSX.Element {
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   const sideLength =
-    size ?? Math.min(MAX_SIZE, windowHeight * WINDOW_HEIGHT_RATIO);
+    isCompact || windowHeight < MIN_REGULAR_WINDOW_HEIGHT
+      ? SIZES.compact
+      : SIZES.regular;
   const Drawing = DRAWINGS[name];
   return (
     <View aria-hidden style={styles.container}>

@@ -31,7 +31,7 @@ export function InviteResult({ result }: InviteResultProps): JSX.Element {
       }
     >
       <Stack gap="sm" style={styles.summary}>
-        <Illustration name="mail" size={132} />
+        <Illustration name="mail" isCompact />
         <Typography variant="title" role="heading" align="center">
           {count > 0
             ? t('people.issued.heading', { count })
