@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from siteattest.auth.models import User
 from siteattest.auth.sessions import start_session
@@ -11,6 +11,7 @@ from siteattest.clock import get_now
 from siteattest.companies.models import Company
 from siteattest.companies.service import build_trial_company
 from siteattest.members.models import Member
+from siteattest.schedules.models import Shift
 from siteattest.sites.models import Site
 from siteattest.sync.write import open_company_write
 from siteattest.tasks.models import Task
@@ -49,6 +50,11 @@ class Factory:
             stored_row = await write.session.get_one(type(row), row.id)
             for name, value in values.items():
                 setattr(stored_row, name, value)
+
+    async def update_unsynced(self, model, row_id, **values):
+        """For a row that phones do not pull, which needs no company write."""
+        async with self.resources.create_session.begin() as session:
+            await session.execute(update(model).where(model.id == row_id).values(values))
 
     async def load(self, model, row_id):
         async with self.resources.create_session() as session:
@@ -110,3 +116,13 @@ class Factory:
             "photos_required": 2,
         }
         return await self.save(Task(company_id=team.company.id, **values | overrides))
+
+    async def create_shift(self, team, starts_at):
+        shift = Shift(
+            company_id=team.company.id,
+            site_id=team.site.id,
+            member_id=team.staff.id,
+            starts_at=starts_at,
+            ends_at=starts_at + timedelta(hours=8),
+        )
+        return await self.save(shift)

@@ -5,10 +5,10 @@ from siteattest.auth.account import (
     delete_member_account,
     get_user,
     is_password_required,
+    replace_password,
 )
 from siteattest.auth.dependencies import CurrentActor, CurrentWrite
 from siteattest.auth.email_codes import mail_code, redeem_code
-from siteattest.auth.passwords import hash_password
 from siteattest.auth.rate_limits import (
     CODE_ATTEMPTS_PER_EMAIL,
     CODE_MAILS_PER_EMAIL,
@@ -22,7 +22,6 @@ from siteattest.auth.schemas import (
     PasswordChange,
     PasswordConfirmation,
 )
-from siteattest.auth.sessions import end_user_sessions
 from siteattest.clock import get_now
 from siteattest.members.models import Member
 from siteattest.resources import CurrentResources, DatabaseSession
@@ -58,11 +57,13 @@ async def change_language(
 
 @router.put("/account/password", status_code=204)
 async def change_password(
-    body: PasswordChange, actor: CurrentActor, session: DatabaseSession, limiter: CurrentRateLimiter
+    body: PasswordChange,
+    actor: CurrentActor,
+    resources: CurrentResources,
+    limiter: CurrentRateLimiter,
 ) -> None:
-    user = await confirm_password(session, limiter, actor, body.current_password)
-    user.password_hash = await hash_password(body.new_password)
-    await end_user_sessions(session, user.id, kept_session_id=actor.session_id)
+    user = await confirm_password(resources, limiter, actor, body.current_password)
+    await replace_password(resources, actor, user, body.new_password)
 
 
 @router.post("/account/email/code", status_code=204)
@@ -99,7 +100,6 @@ async def delete_account(
     limiter: CurrentRateLimiter,
 ) -> None:
     """Allowed in an expired company."""
-    async with resources.create_session() as session:
-        await confirm_password(session, limiter, actor, body.current_password)
+    await confirm_password(resources, limiter, actor, body.current_password)
     async with open_member_write(resources, actor) as write:
         await delete_member_account(write)

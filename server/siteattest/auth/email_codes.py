@@ -1,4 +1,4 @@
-"""Proof that a caller reads an email address: a mailed code, and the token that it earns."""
+"""Proof that a caller reads an email address: a mailed code, and the token issued for it."""
 
 from datetime import timedelta
 

@@ -19,7 +19,7 @@ from siteattest.auth.service import (
     authenticate_with_password,
     mail_sign_in_code,
 )
-from siteattest.auth.sessions import end_session, refresh_session, start_session
+from siteattest.auth.sessions import end_session, refresh_session
 from siteattest.auth.signup import authenticate_former_member, sign_up_user
 from siteattest.resources import CurrentResources, DatabaseSession
 
@@ -38,13 +38,9 @@ async def sign_up(
 
 @public_router.post("/auth/login")
 async def sign_in_with_password(
-    body: LoginRequest,
-    session: DatabaseSession,
-    resources: CurrentResources,
-    limiter: CurrentRateLimiter,
+    body: LoginRequest, resources: CurrentResources, limiter: CurrentRateLimiter
 ) -> SessionResponse:
-    member = await authenticate_with_password(session, limiter, body)
-    return await start_session(session, member, resources.settings)
+    return await authenticate_with_password(resources, limiter, body)
 
 
 @public_router.post("/auth/magic", status_code=204)
@@ -82,11 +78,9 @@ async def sign_out(body: RefreshRequest, session: DatabaseSession) -> None:
 
 @public_router.post("/auth/delete", status_code=204)
 async def delete_former_member_account(
-    body: Credentials,
-    session: DatabaseSession,
-    resources: CurrentResources,
-    limiter: CurrentRateLimiter,
+    body: Credentials, resources: CurrentResources, limiter: CurrentRateLimiter
 ) -> None:
     """For a login without a company, which cannot start a session."""
-    if user := await authenticate_former_member(session, resources.settings, limiter, body):
-        await delete_user(session, user)
+    if user := await authenticate_former_member(resources, limiter, body):
+        async with resources.create_session.begin() as session:
+            await delete_user(session, user)

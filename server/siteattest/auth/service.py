@@ -18,11 +18,13 @@ from siteattest.auth.schemas import (
     MagicCodeResponse,
     MagicLinkRequest,
     PasswordState,
+    SessionResponse,
 )
 from siteattest.auth.sessions import end_user_sessions, start_session
 from siteattest.clock import get_now
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
+from siteattest.resources import Resources
 from siteattest.settings import Settings
 
 
@@ -47,7 +49,10 @@ async def find_active_member(session: AsyncSession, user: User) -> Member | None
 async def attempt_password(
     limiter: RateLimiter, email: str, password: str, user: User | None
 ) -> bool:
-    """Every password check goes through here, so that all of them share one rate limit."""
+    """Every password check goes through here, so that all of them share one rate limit.
+
+    Hold no database connection across it: a burst of sign-ins would empty the pool.
+    """
     await limiter.consume_for_email(PASSWORD_ATTEMPTS_PER_EMAIL, email)
     is_correct = await verify_password(password, user.password_hash if user else None)
     if is_correct:
@@ -55,17 +60,29 @@ async def attempt_password(
     return is_correct
 
 
+async def lock_unchanged_user(session: AsyncSession, user: User) -> User | None:
+    """Reload `user`, unless it was deleted or its password changed after it was checked."""
+    is_unchanged = User.password_hash.is_not_distinct_from(user.password_hash)
+    query = select(User).where(User.id == user.id, is_unchanged).with_for_update(key_share=True)
+    return await session.scalar(query)
+
+
 async def authenticate_with_password(
-    session: AsyncSession, limiter: RateLimiter, request: LoginRequest
-) -> Member:
-    user = await find_user(session, request.email)
+    resources: Resources, limiter: RateLimiter, request: LoginRequest
+) -> SessionResponse:
+    async with resources.create_session() as session:
+        user = await find_user(session, request.email)
     is_correct = await attempt_password(limiter, request.email, request.password, user)
     if user is None or not is_correct:
         raise InvalidCredentialsError("email or password is incorrect")
-    member = await find_active_member(session, user)
-    if member is None:
-        raise NoMembershipError("The login has no active membership; join one with /auth/signup")
-    return member
+
+    async with resources.create_session.begin() as session:
+        if await lock_unchanged_user(session, user) is None:
+            raise InvalidCredentialsError("password changed during the request")
+        member = await find_active_member(session, user)
+        if member is None:
+            raise NoMembershipError("The login has no active membership; call /auth/signup")
+        return await start_session(session, member, resources.settings)
 
 
 async def mail_sign_in_code(

@@ -30,16 +30,19 @@ class AlreadyMemberError(DomainError):
 
 
 async def authenticate_former_member(
-    session: AsyncSession, settings: Settings, limiter: RateLimiter, credentials: Credentials
+    resources: Resources, limiter: RateLimiter, credentials: Credentials
 ) -> User | None:
     """Return the login of `credentials`, which must have no company, or None for a new email."""
     email, password = credentials.email, credentials.password
-    user = await find_user(session, email)
+    async with resources.create_session() as session:
+        user = await find_user(session, email)
+        member = await find_active_member(session, user) if user else None
+
     if credentials.email_token is not None:
-        require_email_token(credentials.email_token, email, settings)
+        require_email_token(credentials.email_token, email, resources.settings)
     elif user and not (password and await attempt_password(limiter, email, password, user)):
         raise EmailTakenError("email has a login with another password")
-    if user and await find_active_member(session, user):
+    if member:
         raise AlreadyMemberError("The login already has an active membership")
     return user
 
@@ -47,9 +50,10 @@ async def authenticate_former_member(
 async def prepare_user(resources: Resources, limiter: RateLimiter, request: SignupRequest) -> User:
     """Return a detached or unsaved user. Hashing happens here, outside the company's lock."""
     has_email_token = request.email_token is not None
-    async with resources.create_session.begin() as session:
-        user = await authenticate_former_member(session, resources.settings, limiter, request)
-        if user and has_email_token:
+    user = await authenticate_former_member(resources, limiter, request)
+    if user and has_email_token:
+        async with resources.create_session.begin() as session:
+            session.add(user)
             await claim_login(session, user)
     user = user or User(
         email=request.email, email_verified_at=get_now() if has_email_token else None

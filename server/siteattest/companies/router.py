@@ -25,8 +25,7 @@ async def transfer_company(
     resources: CurrentResources,
     limiter: CurrentRateLimiter,
 ) -> None:
-    async with resources.create_session() as session:
-        await confirm_password(session, limiter, actor, body.current_password)
+    await confirm_password(resources, limiter, actor, body.current_password)
     async with open_member_write(resources, actor) as write:
         require_subscription(write.actor)
         await transfer_ownership(write, body.member_id)
@@ -41,8 +40,7 @@ async def delete_company(
     background_tasks: BackgroundTasks,
 ) -> None:
     """Allowed in an expired company."""
-    async with resources.create_session() as session:
-        await confirm_password(session, limiter, actor, body.current_password)
+    await confirm_password(resources, limiter, actor, body.current_password)
     async with open_member_write(resources, actor) as write:
         await delete_company_rows(write)
     storage = PhotoStorage(resources.settings.photo_directory, actor.company_id)

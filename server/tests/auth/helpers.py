@@ -1,8 +1,6 @@
 import re
 from uuid import uuid4
 
-from sqlalchemy import update
-
 from siteattest.auth.models import User
 from siteattest.auth.passwords import hash_password
 from siteattest.clock import get_now
@@ -74,5 +72,4 @@ async def sign_in_by_code(factory, email):
 async def set_password(factory, phone):
     """Give the phone's login `PASSWORD` and a verified email."""
     values = {"password_hash": await hash_password(PASSWORD), "email_verified_at": get_now()}
-    async with factory.resources.create_session.begin() as session:
-        await session.execute(update(User).where(User.id == phone.user.id).values(values))
+    await factory.update_unsynced(User, phone.user.id, **values)

@@ -8,6 +8,7 @@ from siteattest.clock import get_now
 from tests.auth.helpers import (
     PASSWORD,
     build_headers,
+    create_invite_code,
     get_outcome,
     post_login,
     set_password,
@@ -123,3 +124,13 @@ async def test_active_member_cannot_delete_their_login_as_a_former_member(http, 
     body = {"email": staff.user.email, "password": PASSWORD}
 
     assert get_outcome(await http.post("/auth/delete", json=body)) == "already_member"
+
+
+async def test_deleting_an_unverified_login_keeps_the_invites_of_other_companies(
+    http, team, other_team
+):
+    code = await create_invite_code(other_team.owner, team.staff.user.email)
+
+    (await team.staff.post("/account/delete", {})).raise_for_status()
+
+    assert get_outcome(await http.post("/invites/preview", json={"code": code})) == "ok"

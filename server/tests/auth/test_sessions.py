@@ -12,13 +12,6 @@ async def post_refresh(http, phone):
     return await http.post("/auth/refresh", json={"refreshToken": phone.refresh_token})
 
 
-async def update_row(resources, model, row_id, **values):
-    async with resources.create_session.begin() as session:
-        row = await session.get_one(model, row_id)
-        for name, value in values.items():
-            setattr(row, name, value)
-
-
 async def test_s9_refresh_works_again_after_a_lost_response(http, team):
     await post_refresh(http, team.staff)
 
@@ -41,7 +34,7 @@ async def test_refresh_is_refused_after_90_idle_days(http, team):
 
 async def test_job_deletes_only_idle_sessions(factory, resources, team):
     refreshed_at = get_now() - timedelta(days=91)
-    await update_row(resources, AuthSession, team.staff.session_id, refreshed_at=refreshed_at)
+    await factory.update_unsynced(AuthSession, team.staff.session_id, refreshed_at=refreshed_at)
 
     await delete_expired_credentials(resources)
 
