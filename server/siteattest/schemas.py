@@ -1,6 +1,6 @@
 """The base class and the constrained field types of request and response bodies."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from typing import Annotated, Literal
 from zoneinfo import available_timezones
 
@@ -15,7 +15,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-# The omitted names are files in a zone directory, but no place that a phone knows.
+# The omitted names are files in a zone directory, but not IANA zones that a phone supports.
 TIME_ZONES = frozenset(available_timezones() - {"Factory", "localtime"})
 
 
@@ -54,6 +54,7 @@ Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(1969, 1, 1, tzinfo=UTC), lt=datetime(2100, 1, 1, tzinfo=UTC)),
 ]
+LocalDate = Annotated[date, Field(ge=date(1969, 1, 1), lt=date(2100, 1, 1))]
 
 
 class LocationFix(Schema):

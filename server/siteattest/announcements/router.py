@@ -7,12 +7,12 @@ from siteattest.announcements.models import Announcement, AnnouncementRead
 from siteattest.announcements.schemas import ReadCount, ReadReceipts
 from siteattest.announcements.service import (
     count_recent_reads,
-    get_announcement,
     load_read_receipts,
     select_older_ids,
 )
 from siteattest.announcements.sync import ANNOUNCEMENT_TABLE, READ_TABLE
 from siteattest.auth.dependencies import CurrentActor
+from siteattest.companies.service import get_company_row
 from siteattest.resources import DatabaseSession
 from siteattest.sync.rows import build_changes_response, read_visible_rows
 from siteattest.sync.schemas import ChangesResponse
@@ -28,7 +28,7 @@ async def list_older_announcements(
     session: DatabaseSession,
 ) -> Response:
     """The page of announcements sent before `beforeId`, with the caller's own reads."""
-    before = await get_announcement(session, actor.company_id, before_id)
+    before = await get_company_row(session, actor.company_id, Announcement, before_id)
     older_ids = select_older_ids(before)
     filters_by_table: dict[SyncTable, Filter] = {
         ANNOUNCEMENT_TABLE: build_id_filter(Announcement.id, older_ids),
@@ -49,5 +49,5 @@ async def get_read_receipts(
     announcement_id: UUID, actor: CurrentActor, session: DatabaseSession
 ) -> ReadReceipts:
     actor.require_role("manager")
-    announcement = await get_announcement(session, actor.company_id, announcement_id)
+    announcement = await get_company_row(session, actor.company_id, Announcement, announcement_id)
     return await load_read_receipts(session, announcement)

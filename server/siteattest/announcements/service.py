@@ -5,7 +5,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from siteattest.announcements.models import Announcement, AnnouncementRead
 from siteattest.announcements.schemas import ReadCount, ReadReceipts
-from siteattest.errors import NotFoundError
 from siteattest.members.models import Member
 
 # The size of a snapshot's feed and of each older page.
@@ -29,15 +28,6 @@ def select_recent_ids(company_id: UUID) -> Select[UUID]:
         .limit(PAGE_SIZE)
         .correlate(None)
     )
-
-
-async def get_announcement(
-    session: AsyncSession, company_id: UUID, announcement_id: UUID
-) -> Announcement:
-    announcement = await session.get(Announcement, announcement_id)
-    if announcement is None or announcement.company_id != company_id:
-        raise NotFoundError(f"announcement_id {announcement_id} does not exist")
-    return announcement
 
 
 def select_older_ids(before: Announcement) -> Select[UUID]:

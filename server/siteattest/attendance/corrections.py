@@ -16,7 +16,7 @@ from siteattest.sites.models import Site
 from siteattest.sync.batch import Batch, Reference, RowFilter
 from siteattest.sync.operation import Operation
 
-MAX_TYPED_DURATION = timedelta(hours=24)
+MAX_MANUAL_DURATION = timedelta(hours=24)
 
 
 class CheckInOverlapError(DomainError):
@@ -44,12 +44,12 @@ class HoursOperation(Operation):
         in_at, out_at = self.payload.in_at, self.payload.out_at
         if out_at > batch.write.now + CLOCK_TOLERANCE:
             raise InvalidInputError(f"out_at must not be in the future, got {out_at.isoformat()}")
-        if out_at - in_at > MAX_TYPED_DURATION:
-            raise InvalidInputError(f"out_at must be at most {MAX_TYPED_DURATION} after in_at")
+        if out_at - in_at > MAX_MANUAL_DURATION:
+            raise InvalidInputError(f"out_at must be at most {MAX_MANUAL_DURATION} after in_at")
         for other in batch.list_rows(CheckIn):
             is_overlapping = other.in_at < out_at and (other.out_at is None or other.out_at > in_at)
             if is_overlapping and other.member_id == member_id and other.id != self.entity_id:
-                raise CheckInOverlapError("The times overlap another check-in of the member")
+                raise CheckInOverlapError(f"The times overlap a check-in of member_id {member_id}")
 
     def save_times(self, batch: Batch, check_in: CheckIn, kind: HistoryKind) -> None:
         actor = batch.actor

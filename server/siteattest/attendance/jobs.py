@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import select, union
 
@@ -11,37 +11,42 @@ from siteattest.attendance.hours import MAX_CHECK_IN_DURATION
 from siteattest.attendance.models import CheckIn
 from siteattest.attendance.timeline import queue_flag_event, set_flag
 from siteattest.clock import get_now
-from siteattest.jobs import PeriodicJob
+from siteattest.jobs import PeriodicJob, run_company_writes
 from siteattest.resources import Resources
-from siteattest.sync.write import open_company_write
+from siteattest.sync.tables import Filter
+from siteattest.sync.write import CompanyWrite
+
+
+async def update_company_alerts(write: CompanyWrite) -> None:
+    await refresh_open_alerts(write)
+    await raise_due_alerts(write)
 
 
 async def update_shift_alerts(resources: Resources) -> None:
     async with resources.create_session() as session:
         company_ids = (await session.scalars(union(*select_company_ids_to_update(get_now())))).all()
-    for company_id in company_ids:
-        async with open_company_write(resources, company_id) as write:
-            await refresh_open_alerts(write)
-            await raise_due_alerts(write)
+    await run_company_writes(resources, company_ids, update_company_alerts)
+
+
+def build_unflagged_overdue_filter(now: datetime) -> Filter:
+    is_overdue = CheckIn.out_at.is_(None) & (CheckIn.in_at < now - MAX_CHECK_IN_DURATION)
+    return is_overdue & ~CheckIn.flags.contains(["missedCheckOut"])
+
+
+async def flag_company_check_ins(write: CompanyWrite) -> None:
+    query = select(CheckIn).where(
+        CheckIn.company_id == write.company_id, build_unflagged_overdue_filter(write.now)
+    )
+    for check_in in await write.session.scalars(query):
+        set_flag(check_in, "missedCheckOut", True)
+        queue_flag_event(write, check_in)
 
 
 async def flag_missed_check_outs(resources: Resources) -> None:
-    overdue_check_ins = select(CheckIn).where(
-        CheckIn.out_at.is_(None),
-        CheckIn.in_at < get_now() - MAX_CHECK_IN_DURATION,
-        ~CheckIn.flags.contains(["missedCheckOut"]),
-    )
+    query = select(CheckIn.company_id).where(build_unflagged_overdue_filter(get_now())).distinct()
     async with resources.create_session() as session:
-        query = overdue_check_ins.with_only_columns(CheckIn.company_id).distinct()
         company_ids = (await session.scalars(query)).all()
-    for company_id in company_ids:
-        async with open_company_write(resources, company_id) as write:
-            check_ins = await write.session.scalars(
-                overdue_check_ins.where(CheckIn.company_id == company_id)
-            )
-            for check_in in check_ins:
-                set_flag(check_in, "missedCheckOut", True)
-                queue_flag_event(write, check_in)
+    await run_company_writes(resources, company_ids, flag_company_check_ins)
 
 
 JOBS = [

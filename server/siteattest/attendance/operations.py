@@ -6,7 +6,7 @@ from uuid import UUID
 from siteattest.attendance.alerts import refresh_open_alerts
 from siteattest.attendance.models import CheckIn
 from siteattest.attendance.phone_clock import convert_to_server_time, is_clock_wrong
-from siteattest.attendance.schemas import CheckInFlag, CheckOut, CheckOutEstimate, NewCheckIn
+from siteattest.attendance.schemas import CheckOut, CheckOutEstimate, NewCheckIn
 from siteattest.attendance.timeline import (
     change_times,
     close_check_in,
@@ -19,6 +19,7 @@ from siteattest.auth.access import require_active_member, require_subscription
 from siteattest.auth.actor import Actor
 from siteattest.errors import DomainError, NotFoundError
 from siteattest.geography import evaluate_fence
+from siteattest.sites.flags import list_access_flags
 from siteattest.sites.models import Site
 from siteattest.submissions.check_in_flag import refresh_submission_flags
 from siteattest.sync.batch import Batch, Reference
@@ -43,6 +44,14 @@ def get_own_check_in(batch: Batch, check_in_id: UUID) -> CheckIn:
     return check_in
 
 
+def has_recorded_check_out(check_in: CheckIn) -> bool:
+    """Return whether `out_at` comes from a Manager, or from an unflagged check-out."""
+    if find_last_manager_change(check_in):
+        return True
+    is_flagged = "autoClosed" in check_in.flags or "missedCheckOut" in check_in.flags
+    return check_in.out_at is not None and not is_flagged
+
+
 class CreateCheckIn(Operation):
     entity: Literal["checkIn"]
     op: Literal["create"]
@@ -61,12 +70,7 @@ class CreateCheckIn(Operation):
         if site.id not in actor.former_site_ids:
             actor.require_site(site.id)
         fence = evaluate_fence(fix, site, site.radius_m)
-        conditions: dict[CheckInFlag, bool] = {
-            "wrongClock": is_clock_wrong(batch, claimed_at),
-            "memberMoved": not actor.has_site(site.id),
-            "memberDeactivated": actor.deactivated_at is not None,
-            "siteArchived": site.archived,
-        }
+        clock_flags = ["wrongClock"] if is_clock_wrong(batch, claimed_at) else []
         check_in = CheckIn(
             id=self.entity_id,
             company_id=actor.company_id,
@@ -79,7 +83,7 @@ class CreateCheckIn(Operation):
             lng=fix.lng if fix else None,
             accuracy_m=fix.accuracy_m if fix else None,
             distance_m=fence.distance_m,
-            flags=[*fence.flags, *(flag for flag, is_raised in conditions.items() if is_raised)],
+            flags=[*fence.flags, *clock_flags, *list_access_flags(actor, site)],
         )
         batch.add_row(check_in)
         batch.defer_step(reconcile_check_ins, check_in.id)
@@ -154,10 +158,7 @@ class EstimateCheckOut(Operation):
 
     async def apply(self, batch: Batch) -> None:
         check_in, now = get_own_check_in(batch, self.entity_id), batch.write.now
-        is_in_doubt = check_in.out_at is None or {"autoClosed", "missedCheckOut"} & {
-            *check_in.flags
-        }
-        if not is_in_doubt or find_last_manager_change(check_in):
+        if has_recorded_check_out(check_in):
             raise CheckOutRecordedError(f"check_in_id {check_in.id} already has its check-out")
         # An estimate can only shorten the check-in, so it never overlaps the next one.
         out_at = max(check_in.in_at, min(self.payload.out_at, check_in.out_at or now))

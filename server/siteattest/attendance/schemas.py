@@ -6,6 +6,7 @@ from pydantic import model_validator
 
 from siteattest.geography import LocationFlag
 from siteattest.schemas import Instant, LocationFix, Reason, Schema
+from siteattest.sites.flags import AccessFlag
 
 CheckInFlag = Literal[
     LocationFlag,
@@ -15,9 +16,7 @@ CheckInFlag = Literal[
     "manualEntry",
     "corrected",
     "selfCorrected",
-    "memberMoved",
-    "memberDeactivated",
-    "siteArchived",
+    AccessFlag,
 ]
 
 # An estimate is the member's own answer to "When did you leave?".

@@ -4,18 +4,17 @@ A page merges one index range per site and status, each cut to the page size. It
 depends on the number of sites, and not on the table's size, the page's depth or a rare filter.
 """
 
-from datetime import date, datetime, time, timedelta
+from collections.abc import Collection
+from datetime import date, datetime, timedelta
 from typing import Any, get_args
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    DateTime,
     Select,
     Text,
+    case,
     column,
-    func,
-    literal,
     select,
     true,
     tuple_,
@@ -30,6 +29,7 @@ from siteattest.submissions.models import Submission, SubmissionStatus
 from siteattest.submissions.scope import build_submission_scope
 from siteattest.submissions.sync import SUBMISSION_TABLE
 from siteattest.sync.tables import Filter
+from siteattest.time_ranges import resolve_midnight
 
 # The `captured_at` and `id` of a submission.
 SortKey = tuple[datetime, UUID]
@@ -49,19 +49,23 @@ def select_entries(actor: Actor) -> Select[Any]:
     )
 
 
-def build_site_midnight(day: date) -> ColumnElement[datetime]:
-    return func.timezone(Site.time_zone, literal(datetime.combine(day, time.min), DateTime))
+def build_site_midnight(day: date, time_zones: Collection[str]) -> ColumnElement[datetime]:
+    midnights = {time_zone: resolve_midnight(day, time_zone) for time_zone in time_zones}
+    return case(midnights, value=Site.time_zone)
 
 
-def list_range_conditions(filters: EvidenceFilter, before: SortKey | None) -> list[Filter]:
+def list_range_conditions(
+    filters: EvidenceFilter, before: SortKey | None, time_zones: Collection[str]
+) -> list[Filter]:
     conditions: list[Filter] = []
     if filters.member_id:
         conditions.append(Submission.member_id == filters.member_id)
     if filters.start_date:
-        conditions.append(Submission.captured_at >= build_site_midnight(filters.start_date))
+        start = build_site_midnight(filters.start_date, time_zones)
+        conditions.append(Submission.captured_at >= start)
     if filters.end_date:
-        next_day = filters.end_date + timedelta(days=1)
-        conditions.append(Submission.captured_at < build_site_midnight(next_day))
+        end = build_site_midnight(filters.end_date + timedelta(days=1), time_zones)
+        conditions.append(Submission.captured_at < end)
     if before:
         conditions.append(tuple_(Submission.captured_at, Submission.id) < before)
     return conditions
@@ -94,10 +98,10 @@ def select_range_keys(
 
 
 def select_history_page(
-    actor: Actor, filters: EvidenceFilter, before: SortKey | None
+    actor: Actor, filters: EvidenceFilter, before: SortKey | None, time_zones: Collection[str]
 ) -> Select[Any]:
     """Select up to `limit + 1` entries. The extra one shows that another page follows."""
-    conditions = list_range_conditions(filters, before)
+    conditions = list_range_conditions(filters, before, time_zones)
     if actor.role == "owner" and not filters.model_dump(exclude_none=True, exclude=PAGING_FIELDS):
         # The whole company's history is one range of the index on `company_id` and the sort key.
         return select_entries(actor).where(*conditions).limit(filters.limit + 1)

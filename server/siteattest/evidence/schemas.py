@@ -1,22 +1,20 @@
-from datetime import date, datetime
-from typing import Annotated, Self
+from datetime import datetime
+from typing import Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from siteattest.schemas import Schema
+from siteattest.schemas import LocalDate, Schema
 from siteattest.submissions.models import SubmissionStatus
 from siteattest.submissions.schemas import SubmissionRow
-
-CalendarDate = Annotated[date, Field(ge=date(1969, 1, 1), lt=date(2100, 1, 1))]
 
 
 class EvidenceFilter(Schema):
     site_id: UUID | None = None
     member_id: UUID | None = None
     status: SubmissionStatus | None = None
-    start_date: CalendarDate | None = Field(None, description="Inclusive, in each site's zone.")
-    end_date: CalendarDate | None = Field(None, description="Inclusive, in each site's zone.")
+    start_date: LocalDate | None = Field(None, description="Inclusive, in each site's zone.")
+    end_date: LocalDate | None = Field(None, description="Inclusive, in each site's zone.")
     cursor: UUID | None = Field(None, description="The `nextCursor` of the previous page.")
     limit: int = Field(30, ge=1, le=100)
 

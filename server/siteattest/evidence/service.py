@@ -7,6 +7,7 @@ from siteattest.auth.actor import Actor
 from siteattest.errors import InvalidInputError, NotFoundError
 from siteattest.evidence.queries import SortKey, select_entries, select_history_page
 from siteattest.evidence.schemas import EvidenceEntry, EvidenceFilter, EvidencePage
+from siteattest.sites.models import Site
 from siteattest.submissions.models import Submission
 
 
@@ -22,11 +23,19 @@ async def resolve_cursor(session: AsyncSession, actor: Actor, cursor: UUID) -> S
     return captured_at, cursor
 
 
+async def load_time_zones(session: AsyncSession, actor: Actor) -> set[str]:
+    """Include UTC, so that a company without sites still gives a valid CASE expression."""
+    query = select(Site.time_zone).where(Site.company_id == actor.company_id).distinct()
+    return {"UTC", *await session.scalars(query)}
+
+
 async def read_history_page(
     session: AsyncSession, actor: Actor, filters: EvidenceFilter
 ) -> EvidencePage:
     before = await resolve_cursor(session, actor, filters.cursor) if filters.cursor else None
-    rows = (await session.execute(select_history_page(actor, filters, before))).all()
+    has_date_filter = filters.start_date or filters.end_date
+    time_zones = await load_time_zones(session, actor) if has_date_filter else set()
+    rows = (await session.execute(select_history_page(actor, filters, before, time_zones))).all()
     entries = [EvidenceEntry.model_validate(row) for row in rows[: filters.limit]]
     has_next_page = len(rows) > filters.limit
     return EvidencePage(entries=entries, next_cursor=entries[-1].id if has_next_page else None)

@@ -63,7 +63,7 @@ async def issue_invites(
     return issued_invites
 
 
-async def list_seated_emails(write: MemberWrite) -> set[str]:
+async def list_seat_holder_emails(write: MemberWrite) -> set[str]:
     member_emails = (
         select(User.email).join(Member).where(Member.company_id == write.company_id, Member.active)
     )
@@ -76,12 +76,12 @@ async def list_seated_emails(write: MemberWrite) -> set[str]:
 async def invite_emails(write: MemberWrite, request: NewInvites) -> CreatedInvites:
     require_manageable(write.actor, request.role, request.site_ids)
     await require_company_sites(write, request.site_ids)
-    seated_emails = await list_seated_emails(write)
+    seat_holder_emails = await list_seat_holder_emails(write)
     emails = list(dict.fromkeys(request.emails))
-    new_emails = [email for email in emails if email not in seated_emails]
+    new_emails = [email for email in emails if email not in seat_holder_emails]
     return CreatedInvites(
         invites=await issue_invites(write, new_emails, request.role, request.site_ids),
-        skipped_emails=[email for email in emails if email in seated_emails],
+        skipped_emails=[email for email in emails if email in seat_holder_emails],
     )
 
 

@@ -1,4 +1,4 @@
-"""Handing a member's work to a successor."""
+"""Reassigning a member's work to a successor."""
 
 from uuid import UUID
 
@@ -13,21 +13,20 @@ from siteattest.members.service import get_company_member
 from siteattest.schedules.reassignment import reassign_member_work
 from siteattest.sync.write import MemberWrite
 from siteattest.tasks.models import Task
-from siteattest.tasks.service import AssigneeUnavailableError, build_unfinished_filter
+from siteattest.tasks.service import AssigneeUnavailableError, build_reassignable_filter
 
 
 async def count_open_tasks(session: AsyncSession, actor: Actor, member: Member) -> int:
-    """Count the tasks that `hand_over_work` would move."""
+    """Count the tasks that `reassign_to_successor` would move."""
     query = select(func.count()).where(
         Task.assignee_id == member.id,
-        build_unfinished_filter(),
-        Task.series_id.is_(None) | (Task.due_at > get_now()),
+        build_reassignable_filter(get_now()),
         actor.build_site_filter(Task.site_id),
     )
     return (await session.scalars(query)).one()
 
 
-async def hand_over_work(write: MemberWrite, member: Member, successor_id: UUID) -> None:
+async def reassign_to_successor(write: MemberWrite, member: Member, successor_id: UUID) -> None:
     successor = await get_company_member(write.session, write.actor, successor_id)
     if not successor.active or successor is member:
         raise AssigneeUnavailableError(f"successor_id {successor_id} is not another active member")

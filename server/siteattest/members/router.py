@@ -6,7 +6,7 @@ from siteattest.auth.dependencies import CurrentActor, CurrentWrite
 from siteattest.companies.models import Company
 from siteattest.invites.schemas import InviteRow
 from siteattest.invites.service import list_managed_invites
-from siteattest.members.reassignment import count_open_tasks, hand_over_work
+from siteattest.members.reassignment import count_open_tasks, reassign_to_successor
 from siteattest.members.schemas import (
     Deactivation,
     MemberChanges,
@@ -49,7 +49,7 @@ async def update_member(member_id: UUID, body: MemberChanges, write: CurrentWrit
 async def deactivate_member(member_id: UUID, body: Deactivation, write: CurrentWrite) -> None:
     member = await get_managed_member(write, member_id)
     if body.successor_id:
-        await hand_over_work(write, member, body.successor_id)
+        await reassign_to_successor(write, member, body.successor_id)
     await end_membership(write, member)
 
 
@@ -69,4 +69,4 @@ async def get_work_summary(
 @router.post("/members/{member_id}/work/reassign", status_code=204)
 async def reassign_work(member_id: UUID, body: Reassignment, write: CurrentWrite) -> None:
     member = await get_company_member(write.session, write.actor, member_id)
-    await hand_over_work(write, member, body.successor_id)
+    await reassign_to_successor(write, member, body.successor_id)

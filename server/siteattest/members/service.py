@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from siteattest.auth.actor import Actor
 from siteattest.auth.models import User
-from siteattest.errors import DomainError, NotFoundError
+from siteattest.companies.service import get_company_row
+from siteattest.errors import DomainError
 from siteattest.invites.models import Invite
 from siteattest.invites.service import revoke_unauthorized_invites
 from siteattest.members.models import Member, Role
@@ -23,10 +24,7 @@ class MemberUnavailableError(DomainError):
 
 async def get_company_member(session: AsyncSession, actor: Actor, member_id: UUID) -> Member:
     actor.require_role("manager")
-    member = await session.get(Member, member_id)
-    if member is None or member.company_id != actor.company_id:
-        raise NotFoundError(f"member_id {member_id} does not exist")
-    return member
+    return await get_company_row(session, actor.company_id, Member, member_id)
 
 
 async def get_managed_member(write: MemberWrite, member_id: UUID) -> Member:
@@ -86,7 +84,8 @@ async def restore_member(write: MemberWrite, member: Member) -> None:
         return
     if member.user_id is None:
         raise MemberUnavailableError(f"member_id {member.id} has deleted their account")
-    user = await write.session.get_one(User, member.user_id)
+    user_id = member.user_id
+    user = await write.session.get_one(User, user_id)
     # An invite to rejoin would hold a second seat.
     await write.session.execute(
         delete(Invite).where(Invite.company_id == write.company_id, Invite.email == user.email)
@@ -96,5 +95,5 @@ async def restore_member(write: MemberWrite, member: Member) -> None:
     try:
         await write.session.flush()
     except IntegrityError as error:
-        raise MemberUnavailableError("The member's login is active in another company") from error
+        raise MemberUnavailableError(f"user_id {user_id} is active in another company") from error
     await propagate_access_change(write, member)

@@ -49,4 +49,5 @@ class Proof:
         }
 
     def group_tasks_by_day(self) -> dict[date, list[ProofTask]]:
-        return {day: list(tasks) for day, tasks in groupby(self.tasks, lambda t: t.due_at.date())}
+        groups = groupby(self.tasks, lambda task: task.due_at.date())
+        return {day: list(tasks) for day, tasks in groups}

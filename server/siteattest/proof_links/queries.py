@@ -1,7 +1,7 @@
 """The tasks and photos that a `ProofRange` covers."""
 
 from collections import defaultdict
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -18,6 +18,7 @@ from siteattest.sites.models import Site
 from siteattest.submissions.models import Submission
 from siteattest.sync.tables import Filter
 from siteattest.tasks.models import Task, TaskStatus
+from siteattest.time_ranges import build_range_filter, resolve_midnight
 
 APPROVED_PHOTO_QUERY = (
     select(Photo.sha256, Photo.id, Photo.taken_at, Submission.task_id)
@@ -29,12 +30,12 @@ APPROVED_PHOTO_QUERY = (
 
 
 def build_task_filter(site: Site, proof_range: ProofRange) -> Filter:
-    midnight = time(tzinfo=ZoneInfo(site.time_zone))
+    start = resolve_midnight(proof_range.start_date, site.time_zone)
+    end = resolve_midnight(proof_range.end_date + timedelta(days=1), site.time_zone)
     return and_(
         Task.company_id == site.company_id,
         Task.site_id == site.id,
-        Task.due_at >= datetime.combine(proof_range.start_date, midnight),
-        Task.due_at < datetime.combine(proof_range.end_date + timedelta(days=1), midnight),
+        build_range_filter(Task.due_at, start, end),
         IS_COUNTED_TASK,
     )
 

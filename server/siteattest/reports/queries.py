@@ -16,6 +16,7 @@ from siteattest.reports.scope import ReportScope
 from siteattest.schedules.models import Shift
 from siteattest.submissions.models import Submission
 from siteattest.tasks.models import Task
+from siteattest.time_ranges import build_range_filter
 
 AnyQuery = Select[*tuple[Any, ...]]
 
@@ -56,8 +57,7 @@ def select_late_task_ids(scope: ReportScope) -> Select[UUID]:
     )
     return select(Submission.task_id).where(
         Submission.company_id == scope.company.id,
-        Submission.task_due_at >= scope.starts_at,
-        Submission.task_due_at < scope.ends_at,
+        build_range_filter(Submission.task_due_at, scope.starts_at, scope.ends_at),
         Submission.captured_at > Submission.task_due_at,
         IS_COUNTED_SUBMISSION,
         Submission.captured_at == first_captured_at,

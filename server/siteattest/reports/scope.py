@@ -2,10 +2,9 @@
 
 from calendar import monthrange
 from collections.abc import Sequence
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import Any, TypeVar
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, Select, case, func, literal, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -17,6 +16,7 @@ from siteattest.companies.models import Company
 from siteattest.errors import NotFoundError
 from siteattest.sites.models import Site
 from siteattest.sites.scope import build_site_scope
+from siteattest.time_ranges import build_range_filter, resolve_midnight
 
 InstantColumn = InstrumentedAttribute[datetime]
 Query = TypeVar("Query", bound=Select[*tuple[Any, ...]])
@@ -44,10 +44,9 @@ class ReportScope:
         first_day = date.fromisoformat(f"{month}-01")
         _, day_count = monthrange(first_day.year, first_day.month)
         self.days = [first_day + timedelta(days=index) for index in range(day_count)]
-        # Zones are resolved here, because PostgreSQL may know other zone names than Python does.
         self.midnights_by_zone = {
             zone: [
-                datetime.combine(first_day + timedelta(days=index), time(), ZoneInfo(zone))
+                resolve_midnight(first_day + timedelta(days=index), zone)
                 for index in range(day_count + 1)
             ]
             for zone in {site.time_zone for site in sites} or {company.time_zone}
@@ -59,14 +58,13 @@ class ReportScope:
         """Keep the rows of `instant`'s model that are at the scope's sites and in its month."""
         model = instant.class_
         month_filters = {
-            zone: (instant >= midnights[0]) & (instant < midnights[-1])
+            zone: build_range_filter(instant, midnights[0], midnights[-1])
             for zone, midnights in self.midnights_by_zone.items()
         }
         return query.join_from(model, Site, Site.id == model.site_id).where(
-            # These three conditions match the model's (company_id, instant) index.
+            # These two conditions match the model's (company_id, instant) index.
             model.company_id == self.company.id,
-            instant >= self.starts_at,
-            instant < self.ends_at,
+            build_range_filter(instant, self.starts_at, self.ends_at),
             self.site_filter,
             case(month_filters, value=Site.time_zone),
         )

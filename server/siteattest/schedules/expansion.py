@@ -1,8 +1,8 @@
-"""Keeps the upcoming occurrences of a series in step with its rule, its site and its member."""
+"""Keeps the upcoming occurrences of a series consistent with its rule, its site and its member."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import cast
 from uuid import UUID
 
@@ -20,11 +20,11 @@ from siteattest.schedules.recurrence import (
     get_local_date,
     get_zone_change_offset,
     list_matching_dates,
-    resolve_instant,
 )
 from siteattest.sites.models import Site
 from siteattest.sync.tables import Filter, build_id_filter
 from siteattest.sync.write import CompanyWrite
+from siteattest.time_ranges import resolve_midnight
 
 HORIZON = timedelta(days=7)
 
@@ -113,7 +113,7 @@ async def expand_series(write: CompanyWrite, model: type[Series], condition: Fil
             session.add_all(build_missing_occurrences(series, used_dates[series.id], now))
             series.expanded_through = today + HORIZON
         has_ended = series.ends_on is not None and series.ends_on < today
-        next_midnight = resolve_instant(today + ONE_DAY, time.min, site.time_zone)
+        next_midnight = resolve_midnight(today + ONE_DAY, site.time_zone)
         series.next_expansion_at = None if has_ended else next_midnight
 
 

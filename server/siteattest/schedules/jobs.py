@@ -1,4 +1,3 @@
-import logging
 from datetime import timedelta
 from uuid import UUID
 
@@ -6,13 +5,11 @@ from sqlalchemy import select, union
 
 from siteattest.clock import get_now
 from siteattest.companies.models import Company
-from siteattest.jobs import PeriodicJob
+from siteattest.jobs import PeriodicJob, run_company_writes
 from siteattest.resources import Resources
 from siteattest.schedules.expansion import expand_series
 from siteattest.schedules.models import SERIES_MODELS
-from siteattest.sync.write import open_company_write
-
-logger = logging.getLogger(__name__)
+from siteattest.sync.write import CompanyWrite
 
 
 async def list_due_company_ids(resources: Resources) -> list[UUID]:
@@ -26,15 +23,14 @@ async def list_due_company_ids(resources: Resources) -> list[UUID]:
         return list(await session.scalars(query))
 
 
+async def expand_company_series(write: CompanyWrite) -> None:
+    for model in SERIES_MODELS:
+        await expand_series(write, model, model.next_expansion_at <= write.now)
+
+
 async def expand_due_series(resources: Resources) -> None:
-    for company_id in await list_due_company_ids(resources):
-        try:
-            async with open_company_write(resources, company_id) as write:
-                for model in SERIES_MODELS:
-                    await expand_series(write, model, model.next_expansion_at <= write.now)
-        except Exception:
-            # One company's failure must not leave the others without tasks.
-            logger.exception("Failed to expand the series of company_id %s", company_id)
+    company_ids = await list_due_company_ids(resources)
+    await run_company_writes(resources, company_ids, expand_company_series)
 
 
 JOBS = [PeriodicJob(expand_due_series, interval=timedelta(minutes=1))]

@@ -13,7 +13,6 @@ from siteattest.sync.conflicts import merge_fields
 from siteattest.sync.tables import Filter
 from siteattest.sync.write import CompanyWrite
 from siteattest.tasks.models import Task
-from siteattest.tasks.service import record_former_assignee
 
 # With these loaded, `merge_schedule_fields` finds a former member without a query.
 ALL_MEMBERS: RowFilter = (Member, true())
@@ -48,7 +47,6 @@ async def merge_schedule_fields(
     if row.member_id == former_member_id:
         return
     former_member = await write.session.get_one(Member, former_member_id)
+    former_member.scope_version += 1
     if isinstance(row, Task):
-        record_former_assignee(row, former_member)
-    else:
-        former_member.scope_version += 1
+        row.former_assignee_ids = sorted({*row.former_assignee_ids, former_member_id})

@@ -10,18 +10,16 @@ from siteattest.schedules.occurrences import merge_schedule_fields
 from siteattest.sync.tables import Filter
 from siteattest.sync.write import MemberWrite
 from siteattest.tasks.models import Task
-from siteattest.tasks.service import build_unfinished_filter
+from siteattest.tasks.service import build_reassignable_filter
 
 
 async def reassign_member_work(write: MemberWrite, member: Member, successor: Member) -> None:
     """Move the series, remaining shifts and unfinished tasks at the actor's sites to `successor`.
 
     `successor` gains the sites of that work; the caller checks that the actor may grant them.
-    Past occurrences stay with `member`, so that nobody inherits another's missed tasks.
     """
-    is_current_task = Task.series_id.is_(None) | (Task.due_at > write.now)
     filters_by_model: dict[type[Occurrence | Series], Filter] = {
-        Task: build_unfinished_filter() & is_current_task,
+        Task: build_reassignable_filter(write.now),
         Shift: ~Shift.deleted & (Shift.ends_at > write.now),
         TaskSeries: TaskSeries.next_expansion_at.is_not(None),
         ShiftSeries: ShiftSeries.next_expansion_at.is_not(None),

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, model_validator
 
-from siteattest.schemas import Instant, Name, Schema
+from siteattest.schemas import Instant, LocalDate, Name, Schema
 from siteattest.tasks.schemas import Instructions, PhotosRequired
 
 # One wall-clock day, on the night that DST ends.
@@ -21,7 +21,6 @@ def normalize_weekdays(weekdays: list[int]) -> list[int]:
     return sorted(set(weekdays))
 
 
-LocalDate = Annotated[date, Field(ge=date(1969, 1, 1), lt=date(2100, 1, 1))]
 LocalTime = Annotated[time, AfterValidator(require_naive_time)]
 Weekdays = Annotated[
     list[Annotated[int, Field(ge=1, le=7)]],

@@ -1,4 +1,4 @@
-"""Keeps the `noCheckIn` flag true to the check-ins, in whichever order the two arrive."""
+"""Keeps the `noCheckIn` flag consistent with the check-ins, in whichever order the two arrive."""
 
 from datetime import datetime
 from uuid import UUID

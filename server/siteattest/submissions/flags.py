@@ -4,6 +4,7 @@ from sqlalchemy.orm import aliased
 
 from siteattest.auth.actor import Actor
 from siteattest.photos.models import Photo
+from siteattest.sites.flags import list_access_flags
 from siteattest.sites.models import Site
 from siteattest.submissions.models import Submission
 from siteattest.submissions.schemas import SubmissionFlag
@@ -28,15 +29,15 @@ def list_change_flags(
     actor: Actor, task: Task, site: Site, photo_count: int
 ) -> list[SubmissionFlag]:
     """Return what changed on the server while the member worked offline."""
-    conditions: dict[SubmissionFlag, bool] = {
-        "taskDeleted": task.deleted,
-        "taskReassigned": task.assignee_id != actor.member_id,
-        "memberMoved": not actor.has_site(site.id),
-        "memberDeactivated": actor.deactivated_at is not None,
-        "siteArchived": site.archived,
-        "fewerPhotos": photo_count < task.photos_required,
-    }
-    return [flag for flag, is_raised in conditions.items() if is_raised]
+    flags: list[SubmissionFlag] = []
+    if task.deleted:
+        flags.append("taskDeleted")
+    if task.assignee_id != actor.member_id:
+        flags.append("taskReassigned")
+    flags += list_access_flags(actor, site)
+    if photo_count < task.photos_required:
+        flags.append("fewerPhotos")
+    return flags
 
 
 async def has_reused_photo(session: AsyncSession, submission: Submission) -> bool:

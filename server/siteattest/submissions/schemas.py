@@ -6,6 +6,7 @@ from pydantic import Field, model_validator
 
 from siteattest.geography import LocationFlag
 from siteattest.schemas import Instant, LocationFix, Reason, Schema, constrain_text
+from siteattest.sites.flags import AccessFlag
 from siteattest.submissions.models import SubmissionStatus
 
 MAX_PHOTO_COUNT = 5
@@ -17,9 +18,7 @@ SubmissionFlag = Literal[
     "photoReused",
     "taskDeleted",
     "taskReassigned",
-    "memberMoved",
-    "memberDeactivated",
-    "siteArchived",
+    AccessFlag,
     "fewerPhotos",
 ]
 

@@ -2,14 +2,14 @@ from typing import Literal
 
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
+from siteattest.schedules.occurrences import merge_schedule_fields
 from siteattest.sites.models import Site
 from siteattest.sites.service import get_schedulable_site
 from siteattest.sync.batch import Batch, Reference
-from siteattest.sync.conflicts import merge_fields
 from siteattest.sync.operation import Operation
 from siteattest.tasks.models import Task
 from siteattest.tasks.schemas import NewTask, TaskChanges
-from siteattest.tasks.service import get_managed_row, record_former_assignee, require_assignable
+from siteattest.tasks.service import get_managed_row, require_assignable
 
 
 class TaskDeletedError(DomainError):
@@ -50,11 +50,8 @@ class UpdateTask(Operation):
             raise TaskDeletedError(f"task_id {task.id} is deleted")
         if self.payload.assignee_id:
             require_assignable(batch.get_row(Member, self.payload.assignee_id), task.site_id)
-        previous_assignee = batch.get_row(Member, task.assignee_id)
         fields = self.payload.model_dump(by_alias=False, exclude_none=True)
-        merge_fields(task, fields, self.updated_at)
-        if task.assignee_id != previous_assignee.id:
-            record_former_assignee(task, previous_assignee)
+        await merge_schedule_fields(batch.write, task, fields, self.updated_at)
 
 
 class DeleteTask(Operation):

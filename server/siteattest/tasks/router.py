@@ -5,7 +5,6 @@ from fastapi import APIRouter, Query, Response
 from sqlalchemy import select
 
 from siteattest.auth.dependencies import CurrentActor
-from siteattest.errors import InvalidInputError
 from siteattest.resources import DatabaseSession
 from siteattest.schemas import Instant
 from siteattest.submissions.models import Submission
@@ -15,6 +14,7 @@ from siteattest.sync.schemas import ChangesResponse
 from siteattest.sync.tables import build_id_filter
 from siteattest.tasks.models import Task
 from siteattest.tasks.sync import TASK_TABLE
+from siteattest.time_ranges import build_range_filter, require_valid_range
 
 MAX_RANGE = timedelta(days=8)
 
@@ -29,9 +29,8 @@ async def list_tasks(
     session: DatabaseSession,
 ) -> Response:
     """The tasks due from `start` until `end`, with their submissions."""
-    if not timedelta(0) < end - start <= MAX_RANGE:
-        raise InvalidInputError(f"end must be after start, by at most {MAX_RANGE.days} days")
-    is_due = (Task.due_at >= start) & (Task.due_at < end) & ~Task.deleted
+    require_valid_range(start, end, MAX_RANGE)
+    is_due = build_range_filter(Task.due_at, start, end) & ~Task.deleted
     task_ids = select(Task.id).where(TASK_TABLE.build_scope(actor), is_due)
     filters_by_table = {
         TASK_TABLE: is_due,

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
@@ -35,14 +36,10 @@ def require_assignable(member: Member, site_id: UUID) -> None:
         )
 
 
-def record_former_assignee(task: Task, former_assignee: Member) -> None:
-    """Call after `task.assignee_id` changed. It removes the task from that member's phones."""
-    task.former_assignee_ids = sorted({*task.former_assignee_ids, former_assignee.id})
-    former_assignee.scope_version += 1
-
-
-def build_unfinished_filter() -> ColumnElement[bool]:
-    return Task.status.in_(UNFINISHED_STATUSES) & ~Task.deleted
+def build_reassignable_filter(now: datetime) -> ColumnElement[bool]:
+    """A past occurrence stays with its member, so that nobody inherits another's missed tasks."""
+    is_current = Task.series_id.is_(None) | (Task.due_at > now)
+    return Task.status.in_(UNFINISHED_STATUSES) & ~Task.deleted & is_current
 
 
 def build_submission_exists(status: SubmissionStatus) -> ColumnElement[bool]:

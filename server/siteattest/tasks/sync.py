@@ -8,12 +8,13 @@ from siteattest.tasks.models import Task
 from siteattest.tasks.operations import CreateTask, DeleteTask, UpdateTask
 from siteattest.tasks.schemas import TaskRow
 from siteattest.tasks.scope import build_task_scope
+from siteattest.tasks.service import UNFINISHED_STATUSES
 
 
 def list_snapshot_filters(working_set: WorkingSet) -> list[Filter]:
     actor = working_set.actor
     is_own = (Task.assignee_id == actor.member_id) & ~Task.deleted
-    is_unfinished_one_off = Task.series_id.is_(None) & Task.status.in_(["open", "rejected"])
+    is_unfinished_one_off = Task.series_id.is_(None) & Task.status.in_(UNFINISHED_STATUSES)
     pending_task_ids = select(Submission.task_id).where(
         build_submission_scope(actor), Submission.status == "pending"
     )

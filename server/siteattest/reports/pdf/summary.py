@@ -113,9 +113,10 @@ def build_overview(totals: Figures, copy: ReportCopy) -> list[Flowable]:
     if totals.unconfirmed_hours:
         hours = copy.format_number(totals.unconfirmed_hours, 2)
         note += " " + copy.unconfirmed_note.format(hours=hours)
+    formatted_counts = {label: copy.format_number(count) for label, count in counts.items()}
     return [
         layout.build_figure_card(rates),
-        layout.build_figure_card({label: copy.format_number(n) for label, n in counts.items()}),
+        layout.build_figure_card(formatted_counts),
         build_paragraph(note, layout.CAPTION),
     ]
 

@@ -2,7 +2,7 @@
 
 import re
 import unicodedata
-from functools import cache
+from functools import cache, partial
 from itertools import groupby
 from pathlib import Path
 from xml.sax.saxutils import escape
@@ -46,7 +46,7 @@ def build_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     normalized_text = " ".join(unicodedata.normalize("NFC", text).split())
     drawable_text = replace_missing_glyphs(normalized_text, style.fontName)
     runs = []
-    for is_covered, characters in groupby(drawable_text, lambda c: has_glyph(style.fontName, c)):
+    for is_covered, characters in groupby(drawable_text, partial(has_glyph, style.fontName)):
         run = escape("".join(characters))
         runs.append(run if is_covered else f'<font name="{CJK_FONT}">{run}</font>')
     if DEVANAGARI_PATTERN.search(drawable_text):
