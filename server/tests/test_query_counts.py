@@ -4,7 +4,6 @@ from uuid import uuid4
 
 import httpx
 import pytest
-from sqlalchemy import event
 
 from benchmarks.dataset import CompanySize, generate_company, load_team
 from benchmarks.photos import store_site_photos
@@ -12,6 +11,7 @@ from benchmarks.routes.registry import SCENARIOS, list_missing_scenarios
 from benchmarks.routes.scenario import Fixture
 from tests.factories import Factory
 from tests.support.phone import build_jpeg
+from tests.support.queries import record_statements
 
 # The history must span the whole previous month, which the reports cover.
 DAY_COUNT = 63
@@ -44,19 +44,10 @@ async def many_rows(factory):
     return await generate_fixture(factory, staff_count=12)
 
 
-async def record_statements(scenario, fixture):
+async def list_scenario_statements(scenario, fixture):
     send_request = await scenario(fixture)
-    engine = fixture.factory.resources.engine.sync_engine
-    statements = []
-
-    def record_statement(statement, **_context):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    try:
+    with record_statements(fixture.factory.resources) as statements:
         (await send_request()).raise_for_status()
-    finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
     return statements
 
 
@@ -66,7 +57,7 @@ def test_every_route_and_operation_has_a_scenario(app):
 
 @pytest.mark.parametrize("name", SCENARIOS)
 async def test_query_count_does_not_grow_with_row_count(name, few_rows, many_rows):
-    few_row_statements = await record_statements(SCENARIOS[name], few_rows)
-    many_row_statements = await record_statements(SCENARIOS[name], many_rows)
+    few_row_statements = await list_scenario_statements(SCENARIOS[name], few_rows)
+    many_row_statements = await list_scenario_statements(SCENARIOS[name], many_rows)
 
     assert len(many_row_statements) <= len(few_row_statements), "\n".join(many_row_statements)

@@ -1,24 +1,13 @@
-from datetime import datetime, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
 from siteattest.attendance.hours import IS_UNCONFIRMED, WORKED_SECONDS
 from siteattest.attendance.models import CheckIn
 from siteattest.clock import get_now
-from tests.factories import TIME_ZONE
 from tests.support.phone import SITE_FIX, build_item
 
 METERS_PER_DEGREE = 111_195
-
-
-def get_time_ago(**duration):
-    return get_now() - timedelta(**duration)
-
-
-def parse_site_time(text):
-    return datetime.fromisoformat(text).replace(tzinfo=ZoneInfo(TIME_ZONE))
 
 
 def build_fix(distance_m, accuracy_m=10):

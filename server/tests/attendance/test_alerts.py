@@ -5,21 +5,12 @@ import pytest
 from siteattest.attendance.jobs import update_shift_alerts
 from siteattest.attendance.models import ShiftAlert
 from siteattest.mail.models import OutboxMail
-from siteattest.schedules.models import Shift
-from tests.attendance.builders import get_time_ago, record_check_in
+from tests.attendance.builders import record_check_in
+from tests.support.times import get_time_ago
 
 
 async def create_shift(factory, team, minutes_ago=31):
-    starts_at = get_time_ago(minutes=minutes_ago)
-    return await factory.save(
-        Shift(
-            company_id=team.company.id,
-            site_id=team.site.id,
-            member_id=team.staff.id,
-            starts_at=starts_at,
-            ends_at=starts_at + timedelta(hours=8),
-        )
-    )
+    return await factory.create_shift(team, get_time_ago(minutes=minutes_ago))
 
 
 async def load_open_alerts(factory, team):

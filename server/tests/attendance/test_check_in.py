@@ -8,12 +8,12 @@ from tests.attendance.builders import (
     build_check_in_item,
     build_check_out_item,
     build_fix,
-    get_time_ago,
     load_check_in,
     load_hours,
     record_check_in,
 )
 from tests.support.phone import SITE_FIX
+from tests.support.times import get_time_ago
 
 
 @pytest.mark.parametrize(

@@ -7,12 +7,12 @@ from tests.attendance.builders import (
     build_check_out_item,
     build_correction_item,
     build_manual_entry_item,
-    get_time_ago,
     load_check_in,
     load_hours,
     load_is_unconfirmed,
     record_check_in,
 )
+from tests.support.times import get_time_ago
 
 
 @pytest.fixture

@@ -3,7 +3,8 @@ from datetime import timedelta
 import time_machine
 
 from siteattest.clock import get_now
-from tests.attendance.builders import get_time_ago, parse_site_time, record_check_in
+from tests.attendance.builders import record_check_in
+from tests.support.times import get_time_ago, parse_site_time
 
 
 async def list_check_in_ids(phone, start, end, **params):

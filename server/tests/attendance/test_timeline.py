@@ -3,7 +3,6 @@ from itertools import permutations
 
 import pytest
 import time_machine
-from sqlalchemy import event
 from sqlalchemy.exc import IntegrityError
 
 from siteattest.attendance.jobs import flag_missed_check_outs
@@ -14,13 +13,13 @@ from tests.attendance.builders import (
     build_check_out_item,
     build_estimate_item,
     build_manual_entry_item,
-    get_time_ago,
     load_check_in,
     load_hours,
     load_is_unconfirmed,
-    parse_site_time,
     record_check_in,
 )
+from tests.support.queries import count_push_queries
+from tests.support.times import get_time_ago, parse_site_time
 
 
 async def test_check_in_elsewhere_closes_the_open_one_at_the_new_in_at(factory, team):
@@ -162,14 +161,6 @@ async def test_query_count_of_a_push_does_not_grow_with_its_items(resources, tea
             times = get_time_ago(days=days, hours=2), get_time_ago(days=days)
             items += [item, build_check_out_item(item, times[1])]
             items.append(build_manual_entry_item(team.staff, team.site, *times))
-        statements = []
-
-        def record_statement(_connection, _cursor, statement, *_arguments):
-            statements.append(statement)
-
-        event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-        assert set(await team.manager.push_outcomes(*items)) == {"applied"}
-        event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-        return len(statements)
+        return await count_push_queries(resources, team.manager, items)
 
     assert await count_queries(range(1, 3)) == await count_queries(range(3, 30))

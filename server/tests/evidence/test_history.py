@@ -3,7 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.reports.builders import DUE_AT, create_submission, parse_site_time
+from tests.auth.helpers import build_headers, post_signup
+from tests.reports.builders import DUE_AT, create_submission
+from tests.support.times import parse_site_time
 
 
 @pytest.fixture
@@ -201,3 +203,13 @@ async def test_attempts_outside_the_managers_sites_return_404(factory, team, oth
     response = await team.manager.get(f"/evidence/tasks/{other_site_task.id}")
 
     assert response.status_code == 404
+
+
+async def test_date_filter_of_a_company_without_sites_gives_an_empty_page(http):
+    session = (await post_signup(http)).json()
+
+    response = await http.get(
+        "/evidence", params={"startDate": "2025-01-15"}, headers=build_headers(session)
+    )
+
+    assert response.json() == {"entries": [], "nextCursor": None}

@@ -15,10 +15,10 @@ from tests.reports.builders import (
     create_photo,
     create_submission,
     create_submitted_task,
-    parse_site_time,
     set_language,
 )
 from tests.support.phone import build_jpeg
+from tests.support.times import parse_site_time
 
 
 def request_link(phone, site, **overrides):

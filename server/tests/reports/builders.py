@@ -1,11 +1,10 @@
 """Work records in a fixed past month, and readers of the exported files."""
 
 import csv
-from datetime import datetime, timedelta
+from datetime import timedelta
 from hashlib import sha256
 from io import BytesIO, StringIO
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 from pypdf import PdfReader
 
@@ -14,15 +13,11 @@ from siteattest.auth.models import User
 from siteattest.photos.models import Photo
 from siteattest.photos.storage import PhotoStorage
 from siteattest.submissions.models import Submission
-from tests.factories import TIME_ZONE
 from tests.support.phone import build_jpeg
+from tests.support.times import parse_site_time
 
 MONTH = "2025-01"
 TASK_STATUSES = {"approved": "approved", "rejected": "rejected", "pending": "submitted"}
-
-
-def parse_site_time(text):
-    return datetime.fromisoformat(text).replace(tzinfo=ZoneInfo(TIME_ZONE))
 
 
 DUE_AT = parse_site_time("2025-01-15 22:00")
@@ -80,8 +75,7 @@ async def create_check_in(factory, team, in_at=DUE_AT, duration=timedelta(hours=
 
 
 async def set_language(factory, phone, language):
-    async with factory.resources.create_session.begin() as session:
-        (await session.get_one(User, phone.user.id)).language = language
+    await factory.update_unsynced(User, phone.user.id, language=language)
 
 
 def build_range(site, **overrides):

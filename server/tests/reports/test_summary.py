@@ -2,10 +2,8 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import update
 
 from siteattest.auth.models import AuthSession
-from siteattest.schedules.models import Shift
 from tests.reports.builders import (
     DUE_AT,
     MONTH,
@@ -13,32 +11,14 @@ from tests.reports.builders import (
     create_submission,
     create_submitted_task,
     get_summary,
-    parse_site_time,
 )
+from tests.support.times import parse_site_time
 
 HOUR = timedelta(hours=1)
 
 
 async def get_totals(phone, month=MONTH, **params):
     return (await get_summary(phone, month, **params))["totals"]
-
-
-async def create_shift(factory, team):
-    shift = Shift(
-        company_id=team.company.id,
-        site_id=team.site.id,
-        member_id=team.staff.id,
-        starts_at=DUE_AT,
-        ends_at=DUE_AT + 8 * HOUR,
-    )
-    await factory.save(shift)
-    return shift
-
-
-async def set_synced_at(resources, phone, synced_at):
-    async with resources.create_session.begin() as session:
-        statement = update(AuthSession).where(AuthSession.id == phone.session_id)
-        await session.execute(statement.values(synced_at=synced_at))
 
 
 async def test_approval_rate_ignores_pending_submissions(factory, team):
@@ -168,10 +148,12 @@ async def test_open_check_in_is_reported_and_adds_no_hours(factory, team):
 
 @pytest.mark.parametrize(("offset", "expected_names"), [(-HOUR, ["Test Staff"]), (HOUR, [])])
 async def test_member_is_unsynced_until_a_pull_after_their_last_shift(
-    factory, resources, team, offset, expected_names
+    factory, team, offset, expected_names
 ):
-    shift = await create_shift(factory, team)
-    await set_synced_at(resources, team.staff, shift.ends_at + offset)
+    shift = await factory.create_shift(team, DUE_AT)
+    await factory.update_unsynced(
+        AuthSession, team.staff.session_id, synced_at=shift.ends_at + offset
+    )
 
     members = (await get_summary(team.manager))["unsyncedMembers"]
 
@@ -179,7 +161,7 @@ async def test_member_is_unsynced_until_a_pull_after_their_last_shift(
 
 
 async def test_member_who_never_synced_is_unsynced(factory, team):
-    await create_shift(factory, team)
+    await factory.create_shift(team, DUE_AT)
 
     members = (await get_summary(team.manager))["unsyncedMembers"]
 

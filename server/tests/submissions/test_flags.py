@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from siteattest.clock import get_now
 from siteattest.submissions.models import Submission
@@ -11,10 +10,11 @@ from tests.attendance.builders import (
     build_correction_item,
     build_fix,
     build_manual_entry_item,
-    get_time_ago,
     record_check_in,
 )
 from tests.support.phone import SITE_FIX, build_item, build_jpeg, build_submission_item
+from tests.support.queries import count_push_queries
+from tests.support.times import get_time_ago
 
 
 @pytest.fixture
@@ -32,19 +32,6 @@ async def submit_files(phone, task, *contents):
     for index, content in enumerate(contents):
         (await phone.upload_photo(item, index, content)).raise_for_status()
     return item
-
-
-async def count_push_queries(resources, phone, items):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-    outcomes = await phone.push_outcomes(*items)
-    event.remove(resources.engine.sync_engine, "before_cursor_execute", record_statement)
-    assert set(outcomes) == {"applied"}
-    return len(statements)
 
 
 @pytest.mark.parametrize(

@@ -16,10 +16,9 @@ EXEMPT_ROUTES = {
     # Purchasing.
     "submit_order",
     "cancel_order",
-    # Deleting an account, which for an Owner starts with transferring or deleting the company.
+    # Deleting an account, which for an Owner means deleting the company.
     "delete_account",
     "delete_company",
-    "transfer_company",
     # These change the login, not the company's data.
     "change_language",
     "change_password",
@@ -68,7 +67,9 @@ async def expired_owner(resources, expired_team):
 
 async def request_route(phone, name):
     method, path = WRITE_ROUTES[name]
-    return await phone.request(method, re.sub(r"{\w+}", str(uuid4()), path), json={})
+    # A transfer validates its body and the password before it checks the subscription.
+    body = {"memberId": uuid4()} if name == "transfer_company" else {}
+    return await phone.request(method, re.sub(r"{\w+}", str(uuid4()), path), json=body)
 
 
 def build_operation(tag):
