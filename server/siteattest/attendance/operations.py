@@ -5,7 +5,11 @@ from uuid import UUID
 
 from siteattest.attendance.alerts import refresh_open_alerts
 from siteattest.attendance.models import CheckIn
-from siteattest.attendance.phone_clock import convert_to_server_time, is_clock_wrong
+from siteattest.attendance.phone_clock import (
+    convert_to_server_time,
+    get_earliest_estimate,
+    is_clock_wrong,
+)
 from siteattest.attendance.schemas import CheckOut, CheckOutEstimate, NewCheckIn
 from siteattest.attendance.timeline import (
     change_times,
@@ -16,7 +20,6 @@ from siteattest.attendance.timeline import (
     set_flag,
 )
 from siteattest.auth.access import require_active_member, require_subscription
-from siteattest.auth.actor import Actor
 from siteattest.errors import DomainError, NotFoundError
 from siteattest.geography import evaluate_fence
 from siteattest.sites.flags import list_access_flags
@@ -60,9 +63,10 @@ class CreateCheckIn(Operation):
     def list_references(self) -> list[Reference]:
         return [(CheckIn, self.entity_id), (Site, self.payload.site_id)]
 
-    def require_access(self, actor: Actor) -> None:
-        require_active_member(actor, self.payload.in_at)
-        require_subscription(actor, self.payload.in_at)
+    def require_access(self, batch: Batch) -> None:
+        in_at = get_earliest_estimate(batch, self.payload.in_at)
+        require_active_member(batch.actor, in_at)
+        require_subscription(batch.actor, in_at)
 
     async def apply(self, batch: Batch) -> None:
         actor, claimed_at, fix = batch.actor, self.payload.in_at, self.payload.fix
@@ -103,9 +107,9 @@ class RecordCheckOut(Operation):
         check_in = batch.find_row(CheckIn, self.entity_id)
         return [(Site, check_in.site_id)] if check_in else []
 
-    def require_access(self, actor: Actor) -> None:
+    def require_access(self, batch: Batch) -> None:
         """An expired company may still end an open check-in."""
-        require_active_member(actor, self.payload.out_at)
+        require_active_member(batch.actor, get_earliest_estimate(batch, self.payload.out_at))
 
     async def apply(self, batch: Batch) -> None:
         check_in = get_own_check_in(batch, self.entity_id)
@@ -152,9 +156,9 @@ class EstimateCheckOut(Operation):
     def list_references(self) -> list[Reference]:
         return [(CheckIn, self.entity_id)]
 
-    def require_access(self, actor: Actor) -> None:
+    def require_access(self, batch: Batch) -> None:
         """An expired company may still end an open check-in."""
-        require_active_member(actor, self.updated_at)
+        require_active_member(batch.actor, get_earliest_estimate(batch, self.updated_at))
 
     async def apply(self, batch: Batch) -> None:
         check_in, now = get_own_check_in(batch, self.entity_id), batch.write.now

@@ -18,3 +18,8 @@ def convert_to_server_time(batch: Batch, claimed_at: datetime) -> datetime:
     if abs(batch.clock_offset) > CLOCK_TOLERANCE:
         claimed_at -= batch.clock_offset
     return min(claimed_at, batch.write.now)
+
+
+def get_earliest_estimate(batch: Batch, claimed_at: datetime) -> datetime:
+    """For grace periods: the clock may have been wrong at the capture, or only at the sync."""
+    return min(claimed_at, convert_to_server_time(batch, claimed_at))

@@ -38,8 +38,10 @@ async def get_upload_target(session: AsyncSession, actor: Actor, upload: PhotoUp
         raise NotFoundError(f"submission_id {upload.submission_id} does not exist")
     if all(photo["id"] != str(upload.id) for photo in submission.photos):
         raise NotFoundError(f"submission_id {submission.id} does not declare photo {upload.id}")
-    require_active_member(actor, submission.captured_at)
-    require_subscription(actor, submission.captured_at)
+    # The value of `get_earliest_estimate` with which the submission was accepted.
+    captured_at = min(submission.captured_at, submission.captured_at - submission.clock_error)
+    require_active_member(actor, captured_at)
+    require_subscription(actor, captured_at)
     return submission
 
 

@@ -1,8 +1,11 @@
 from typing import Literal
 
-from siteattest.attendance.phone_clock import convert_to_server_time, is_clock_wrong
+from siteattest.attendance.phone_clock import (
+    convert_to_server_time,
+    get_earliest_estimate,
+    is_clock_wrong,
+)
 from siteattest.auth.access import require_active_member, require_subscription
-from siteattest.auth.actor import Actor
 from siteattest.errors import DomainError, NotFoundError
 from siteattest.geography import evaluate_fence
 from siteattest.sites.models import Site
@@ -46,9 +49,10 @@ class CreateSubmission(Operation):
         task = batch.find_row(Task, self.payload.task_id)
         return [(Site, task.site_id)] if task else []
 
-    def require_access(self, actor: Actor) -> None:
-        require_active_member(actor, self.payload.captured_at)
-        require_subscription(actor, self.payload.captured_at)
+    def require_access(self, batch: Batch) -> None:
+        captured_at = get_earliest_estimate(batch, self.payload.captured_at)
+        require_active_member(batch.actor, captured_at)
+        require_subscription(batch.actor, captured_at)
 
     async def apply(self, batch: Batch) -> None:
         actor, payload, fix = batch.actor, self.payload, self.payload.fix
@@ -95,7 +99,7 @@ class WithdrawSubmission(Operation):
     def list_references(self) -> list[Reference]:
         return [(Submission, self.entity_id)]
 
-    def require_access(self, actor: Actor) -> None:
+    def require_access(self, batch: Batch) -> None:
         """Always allowed: it only abandons the member's own unfinished upload."""
 
     async def apply(self, batch: Batch) -> None:

@@ -2,7 +2,6 @@ from abc import abstractmethod
 from uuid import UUID
 
 from siteattest.auth.access import require_active_member, require_subscription
-from siteattest.auth.actor import Actor
 from siteattest.schemas import Instant, Schema
 from siteattest.sync.batch import Batch, Reference, RowFilter
 
@@ -29,9 +28,9 @@ class Operation(Schema):
         """Return conditions for further rows to load, which `Batch.list_rows` then holds."""
         return []
 
-    def require_access(self, actor: Actor) -> None:
-        require_active_member(actor)
-        require_subscription(actor)
+    def require_access(self, batch: Batch) -> None:
+        require_active_member(batch.actor)
+        require_subscription(batch.actor)
 
     @abstractmethod
     async def apply(self, batch: Batch) -> None:

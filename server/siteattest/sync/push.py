@@ -52,7 +52,7 @@ async def apply_item(batch: Batch, item: Item) -> ItemResult:
     try:
         if isinstance(item, InvalidOperation):
             raise InvalidInputError(f"Item {item.id} does not match the schema of any operation")
-        item.require_access(batch.actor)
+        item.require_access(batch)
         await batch.load_rows(item.list_indirect_references(batch))
         await item.apply(batch)
     except DomainError as error:

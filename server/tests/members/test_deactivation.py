@@ -6,6 +6,7 @@ import time_machine
 from siteattest.clock import get_now
 from siteattest.submissions.models import Submission
 from siteattest.tasks.models import Task
+from tests.attendance.builders import build_check_in_item, build_check_out_item
 from tests.auth.helpers import create_invite_code, get_outcome, post_signup, set_password
 from tests.schedules.builders import build_task_series_item
 from tests.support.phone import build_review_item, build_submission_item
@@ -52,6 +53,17 @@ async def test_s16_work_captured_before_deactivation_is_accepted_and_flagged(fac
     submission = await factory.load(Submission, item["entityId"])
     assert submission.is_complete
     assert "memberDeactivated" in submission.flags
+
+
+async def test_shift_from_a_fast_clock_recorded_before_deactivation_is_accepted(team):
+    phone_now = get_now() + timedelta(days=2)
+    check_in = build_check_in_item(team.site, phone_now - timedelta(hours=9))
+    check_out = build_check_out_item(check_in, phone_now - timedelta(hours=1))
+    await deactivate_member(team.owner, team.staff)
+
+    outcomes = await team.staff.push_outcomes(check_in, check_out, sent_at=phone_now)
+
+    assert outcomes == ["applied", "applied"]
 
 
 async def test_s16_work_captured_after_deactivation_is_refused(factory, team):

@@ -9,6 +9,8 @@ import pytest
 from siteattest.auth.access import SubscriptionExpiredError
 from siteattest.auth.actor import load_actor
 from siteattest.clock import get_now
+from siteattest.sync.batch import Batch
+from siteattest.sync.write import open_member_write
 from tests.subscriptions.builders import expire_trial
 from tests.support.api_schema import OPERATION_TYPES, ROUTES
 
@@ -60,9 +62,11 @@ async def expired_team(factory, team):
 
 
 @pytest.fixture
-async def expired_owner(resources, expired_team):
+async def owner_batch(resources, expired_team):
     async with resources.create_session() as session:
-        return await load_actor(session, expired_team.owner.session_id)
+        actor = await load_actor(session, expired_team.owner.session_id)
+    async with open_member_write(resources, actor) as write:
+        yield Batch(write, clock_offset=timedelta(0))
 
 
 async def request_route(phone, name):
@@ -91,11 +95,11 @@ async def test_exempt_route_does_not_return_402(expired_team, name):
 
 
 @pytest.mark.parametrize("tag", sorted(OPERATION_TYPES.keys() - EXEMPT_OPERATIONS))
-async def test_operation_is_refused(expired_owner, tag):
+async def test_operation_is_refused(owner_batch, tag):
     with pytest.raises(SubscriptionExpiredError):
-        build_operation(tag).require_access(expired_owner)
+        build_operation(tag).require_access(owner_batch)
 
 
 @pytest.mark.parametrize("tag", sorted(EXEMPT_OPERATIONS))
-async def test_exempt_operation_passes_access_check(expired_owner, tag):
-    build_operation(tag).require_access(expired_owner)
+async def test_exempt_operation_passes_access_check(owner_batch, tag):
+    build_operation(tag).require_access(owner_batch)

@@ -13,6 +13,7 @@ from tests.subscriptions.builders import expire_trial
 from tests.support.phone import build_review_item, build_submission_item, build_task_item
 
 HOUR = timedelta(hours=1)
+CLOCK_OFFSET = timedelta(days=2)
 
 
 @pytest.fixture
@@ -45,6 +46,27 @@ async def test_s16_other_writes_queued_before_expiry_are_refused(factory, team, 
     outcomes = await team.manager.push_outcomes(*(item | queued_at for item in items))
 
     assert outcomes == ["subscription_expired", "subscription_expired"]
+
+
+async def test_work_from_a_fast_clock_captured_before_expiry_is_accepted(factory, team, expires_at):
+    task = await factory.create_task(team, photos_required=1)
+    item = build_submission_item(task, capturedAt=expires_at - HOUR + CLOCK_OFFSET)
+    await expire_trial(factory, team, expires_at)
+
+    await team.staff.push(item, sent_at=get_now() + CLOCK_OFFSET)
+    await team.staff.upload_photo(item)
+
+    assert (await factory.load(Task, task.id)).status == "submitted"
+
+
+async def test_work_from_a_fast_clock_captured_after_expiry_is_refused(factory, team, expires_at):
+    task = await factory.create_task(team)
+    item = build_submission_item(task, capturedAt=expires_at + HOUR + CLOCK_OFFSET)
+    await expire_trial(factory, team, expires_at)
+
+    outcomes = await team.staff.push_outcomes(item, sent_at=get_now() + CLOCK_OFFSET)
+
+    assert outcomes == ["subscription_expired"]
 
 
 async def test_photo_is_refused_after_grace_period(factory, team, expires_at):
