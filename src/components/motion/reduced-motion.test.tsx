@@ -1,4 +1,8 @@
-import { act, renderHook } from '@testing-library/react-native';
+import {
+  act,
+  renderHook,
+  renderHookAsync,
+} from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 import { durationsMs } from '../../themes/tokens';
 import { useEntranceProgress } from './useEntranceProgress';
@@ -52,7 +56,7 @@ test.each([
 
 test('follows a change of the setting while mounted', async () => {
   await setReducedMotion(false);
-  const { result } = renderHook(useReducedMotion);
+  const { result } = await renderHookAsync(useReducedMotion);
   const [, listener] = jest.mocked(AccessibilityInfo.addEventListener).mock
     .lastCall as unknown as [string, (isEnabled: boolean) => void];
 

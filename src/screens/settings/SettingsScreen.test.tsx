@@ -1,11 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { openTab } from '../../../dev/testing/open-tab';
 import { renderApp } from '../../../dev/testing/render-app';
 import { buildTask } from '../../../dev/testing/rows';
 import { openPreferencesFile } from '../../services/preferences/preferences';
 
 async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
+  await fireEventAsync.press(await screen.findByText(text));
 }
 
 test('Staff see neither People nor Subscription', async () => {
