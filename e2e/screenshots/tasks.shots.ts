@@ -123,11 +123,7 @@ test('a draft on a read-only company, and a missing task', async ({
   await capture(phone, 'tasks-detail-not-found');
 });
 
-test('long names and the Earlier section', async ({
-  company,
-  openPhone,
-  t,
-}) => {
+test('long names', async ({ company, openPhone, t }) => {
   const site = await company.addSite({
     name: 'St. Bartholomew Regional Medical Center, East Outpatient Wing',
     addressText:
@@ -151,7 +147,7 @@ test('long names and the Earlier section', async ({
     dueAt: getTimeAgo(72).toISOString(),
   });
   const phone = await openPhone(member);
-  await capture(phone, 'tasks-earlier');
+  await capture(phone, 'tasks-long-names');
   await openTask(phone, task.title);
   await capture(phone, 'tasks-detail-long-names');
   await pressButton(phone, t('common.back'));
@@ -166,4 +162,21 @@ test('long names and the Earlier section', async ({
     .getByText(t('sites.detail.addTask'))
     .scrollIntoViewIfNeeded();
   await capture(managerPhone, 'sites-detail-long-names');
+});
+
+test('the Earlier section', async ({ company, openPhone, t }) => {
+  await company.owner.pushOperation('taskSeries', 'create', {
+    siteId: company.site.id,
+    memberId: company.staff.id,
+    title: 'Lobby',
+    instructions: '',
+    photosRequired: 1,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    startsOn: getTimeAgo(24).toISOString().slice(0, 10),
+    dueTime: '22:00',
+  });
+  const phone = await openPhone(company.staff);
+  await phone.clock.setFixedTime(getTimeAgo(-72));
+  await expect(phone.getByText(t('tasks.list.earlier'))).toBeVisible();
+  await capture(phone, 'tasks-earlier');
 });

@@ -10,3 +10,8 @@ export function normalizeText(text: string): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Removes NUL and lone surrogates, which a paste can bring and the server refuses. */
+export function removeInvalidCharacters(text: string): string {
+  return text.replace(/[\0\ud800-\udfff]/gu, '');
+}

@@ -1,11 +1,11 @@
-import { DAY_MS, HOUR_MS, isInRange, type TimeRange } from './dates';
+import { HOUR_MS, isInRange, type TimeRange } from './dates';
 import type { TaskProgress } from './task-status';
 
 const NIGHT_MS = 12 * HOUR_MS;
 
 export interface TodayTasks {
   today: TaskProgress[];
-  /** Overdue for more than a day, or while the next occurrence is already due. */
+  /** Overdue occurrences whose next occurrence is already due. */
   earlier: TaskProgress[];
 }
 
@@ -36,11 +36,15 @@ export function splitTodayTasks(
   const isNearNow = (instant: string) =>
     Math.abs(Date.parse(instant) - nowMs) <= NIGHT_MS;
 
-  function isEarlier({ task, status }: TaskProgress): boolean {
-    const dueMs = Date.parse(task.dueAt);
-    const isSuperseded =
-      task.seriesId !== null && dueMs < (latestDueMs.get(task.seriesId) ?? 0);
-    return status === 'overdue' && (isSuperseded || dueMs < nowMs - DAY_MS);
+  function isSuperseded({ task, status }: TaskProgress): boolean {
+    const seriesDueMs = task.seriesId
+      ? latestDueMs.get(task.seriesId)
+      : undefined;
+    return (
+      status === 'overdue' &&
+      seriesDueMs !== undefined &&
+      seriesDueMs > Date.parse(task.dueAt)
+    );
   }
 
   function isCurrent({ task, status, attempts }: TaskProgress): boolean {
@@ -57,8 +61,8 @@ export function splitTodayTasks(
 
   return {
     today: tasks.filter(
-      progress => isCurrent(progress) && !isEarlier(progress),
+      progress => isCurrent(progress) && !isSuperseded(progress),
     ),
-    earlier: tasks.filter(isEarlier),
+    earlier: tasks.filter(isSuperseded),
   };
 }

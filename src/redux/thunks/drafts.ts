@@ -6,6 +6,7 @@ import type { Draft } from '../../types/queue';
 import type { Task } from '../../types/rows';
 import { toIsoString } from '../../utils/dates';
 import { createId } from '../../utils/ids';
+import { removeInvalidCharacters } from '../../utils/text';
 import type { Thunk } from '../store';
 import { buildQueueItem, commitQueue, deleteUnsentPhoto } from './queue';
 
@@ -89,7 +90,7 @@ export function submitDraft(
     }
     const payload = {
       taskId: task.id,
-      note: note.trim(),
+      note: removeInvalidCharacters(note).trim(),
       capturedAt: toIsoString(Date.now()),
       fix,
       photos,
