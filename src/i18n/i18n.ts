@@ -1,8 +1,8 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { moment } from '../utils/dates';
-import en from './locales/en';
-import es from './locales/es';
+import en from './locales/en.json';
+import es from './locales/es.json';
 
 const resources = { en: { translation: en }, es: { translation: es } };
 

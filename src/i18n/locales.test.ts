@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { formatDay } from '../utils/dates';
 import { applyLanguage, i18n } from './i18n';
-import en from './locales/en';
-import es from './locales/es';
+import en from './locales/en.json';
+import es from './locales/es.json';
 
 function flattenStrings(strings: object, prefix = ''): [string, string][] {
   return Object.entries(strings).flatMap(([name, value]) =>

@@ -1,4 +1,4 @@
-import type en from '../i18n/locales/en';
+import type en from '../i18n/locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
