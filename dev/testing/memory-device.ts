@@ -44,8 +44,12 @@ export function createMemoryDevice({
     files: createMemoryFiles(disk, download),
     keychain: {
       readSecret: async () => secret,
-      writeSecret: async value => void (secret = value),
-      deleteSecret: async () => void (secret = null),
+      writeSecret: async value => {
+        secret = value;
+      },
+      deleteSecret: async () => {
+        secret = null;
+      },
     },
     locale: {
       getLanguageCodes: () => ['en'],

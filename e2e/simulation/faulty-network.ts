@@ -5,6 +5,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 import type { Random } from './random';
 
@@ -18,6 +19,8 @@ export interface NetworkOptions {
 }
 
 const sendRequest = axios.getAdapter('http');
+// Reusing a connection that the server has just closed would be a fault that nobody injected.
+const httpAgent = new Agent({ keepAlive: false });
 
 async function sendWithNewItemIds(request: InternalAxiosRequestConfig) {
   const body = JSON.parse(request.data);
@@ -51,6 +54,7 @@ export function createFaultyAdapter(
     return (needsNewIds ? sendWithNewItemIds : sendRequest)({
       ...request,
       headers,
+      httpAgent,
     });
   }
 

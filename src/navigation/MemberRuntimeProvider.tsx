@@ -34,8 +34,9 @@ export function MemberRuntimeProvider({
       },
     );
     void starting.then(started => setRuntime(started ?? 'failed'));
-    return () =>
-      void runInOrder(async () => (await starting)?.stop()).catch(recordError);
+    return () => {
+      runInOrder(async () => (await starting)?.stop()).catch(recordError);
+    };
   }, [services, session, attemptCount]);
 
   useEffect(() => {

@@ -132,10 +132,8 @@ export function startSyncEngine(
         startDueWork();
       }
     }),
-    services.realtime.onEvent(() => void exchanges.requestRun()),
-    services.connectivity.subscribe(
-      isConnected => void handleConnectivity(isConnected),
-    ),
+    services.realtime.onEvent(exchanges.requestRun),
+    services.connectivity.subscribe(handleConnectivity),
   ];
   scheduleRetry();
 

@@ -28,7 +28,10 @@ export function commitQueue(recipe: (queue: QueueState) => void): Thunk {
   return (dispatch, getState, { queueFile, runQueueWrite }) =>
     runQueueWrite(async () => {
       const { queue } = getState();
-      const nextQueue = createNextState(queue, draft => void recipe(draft));
+      const nextQueue = createNextState(queue, draft => {
+        // Immer would take a returned value for the new state.
+        recipe(draft);
+      });
       if (nextQueue !== queue) {
         await queueFile.writeQueue(nextQueue);
         dispatch(queueSaved(nextQueue));
