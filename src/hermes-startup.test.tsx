@@ -1,6 +1,11 @@
 import '../dev/testing/remove-non-hermes-features';
 import '../index';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  screen,
+} from '@testing-library/react-native';
 import { renderApp } from '../dev/testing/render-app';
 import { buildTask } from '../dev/testing/rows';
 
@@ -29,6 +34,9 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
 
 // Without it, the polyfill assumes a remote debugger and uses Math.random.
 Object.assign(globalThis, { RN$Bridgeless: true });
+
+// The modules are reloaded for this file, so the shared set-up cleans up another instance.
+afterEach(cleanupAsync);
 
 test('runs without the Node features that a phone lacks', () => {
   expect(globalThis.crypto.randomUUID).toBeUndefined();
