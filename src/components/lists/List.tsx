@@ -3,6 +3,7 @@ import { useContext, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../themes/tokens';
 import { ScreenInsetsContext } from '../layout/ScreenInsetsContext';
+import { ListCell } from './ListCell';
 import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 export interface ListProps<TItem> extends Omit<
@@ -29,6 +30,7 @@ export function List<TItem>({
     // The negative margin cancels the Screen's gutter, so the scroll area reaches both edges.
     <View style={[styles.container, { marginHorizontal: -gutter }]}>
       <FlashList
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={ItemGap}
         ListHeaderComponentStyle={styles.header}
         keyboardShouldPersistTaps="handled"
