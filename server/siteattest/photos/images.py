@@ -1,5 +1,6 @@
 """JPEG validation and rendering. These functions block: call them in a thread."""
 
+import re
 from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
@@ -10,6 +11,9 @@ from siteattest.errors import DomainError
 
 MAX_EDGE_PX = 4096
 JPEG_QUALITY = 85
+END_OF_IMAGE_MARKER = b"\xff\xd9"
+# Any marker but a restart marker. Pixel data escapes its own 0xFF bytes with 0x00.
+SCAN_END_PATTERN = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
 
 
 class InvalidPhotoError(DomainError):
@@ -17,12 +21,27 @@ class InvalidPhotoError(DomainError):
     status_code = 422
 
 
+def remove_pixel_data(content: bytes, header_length: int) -> bytes:
+    """Return the headers alone if `content` has one complete scan, and `content` otherwise.
+
+    Both decode, or neither does: libjpeg fails on a bad header or a missing end, but fills in
+    pixels that are damaged or absent. Decoding the pixels would take most of an upload's time.
+    """
+    scan_end = SCAN_END_PATTERN.search(content, header_length)
+    if scan_end and scan_end.group() == END_OF_IMAGE_MARKER:
+        return content[:header_length] + END_OF_IMAGE_MARKER
+    return content
+
+
 def validate_jpeg(content: bytes) -> None:
     try:
-        with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+        file = BytesIO(content)
+        with Image.open(file, formats=["JPEG"]) as image:
             if max(image.size) > MAX_EDGE_PX:
                 raise InvalidPhotoError(f"An edge exceeds {MAX_EDGE_PX} px, got {image.size}")
-            # `verify` accepts a truncated file. Decoding at the smallest scale rejects it cheaply.
+            header_length = file.tell()
+        with Image.open(BytesIO(remove_pixel_data(content, header_length))) as image:
+            # `verify` accepts a truncated file, so decode it, at the smallest scale.
             image.draft("L", (1, 1))
             image.load()
     except (OSError, ValueError, Image.DecompressionBombError) as error:
