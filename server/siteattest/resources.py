@@ -10,8 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_asyn
 from siteattest.auth.actor import ActorLoader
 from siteattest.settings import Settings
 
-# Compiling a plan or starting parallel workers takes longer than our queries do.
-SESSION_SETTINGS = {"timezone": "UTC", "jit": "off", "max_parallel_workers_per_gather": "0"}
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # Compiling a plan or starting parallel workers takes longer than our queries do.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default of 4 models a spinning disk, and prefers table scans to index lookups.
+    "random_page_cost": "1.1",
+}
 
 
 class Resources:

@@ -1,13 +1,12 @@
 """Every route, grouped by who may call it. A route is protected unless it is listed as public."""
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, FastAPI
 
 from siteattest.announcements import router as announcements
 from siteattest.attendance import router as attendance
 from siteattest.auth import router as auth
 from siteattest.auth.dependencies import authenticate_active_member, authenticate_session
 from siteattest.companies import router as companies
-from siteattest.errors import ErrorBody
 from siteattest.evidence import router as evidence
 from siteattest.invites import router as invites
 from siteattest.members import router as members
@@ -41,17 +40,20 @@ MEMBER_ROUTERS = [
     proof_links.router,
 ]
 
-api_router = APIRouter(responses={"4XX": {"model": ErrorBody}})
-
-for router in UPLOAD_ROUTERS:
-    api_router.include_router(router, dependencies=[Depends(authenticate_session)])
-for router in MEMBER_ROUTERS:
-    api_router.include_router(router, dependencies=[Depends(authenticate_active_member)])
-for router in PUBLIC_ROUTERS:
-    api_router.include_router(router)
+health_router = APIRouter(tags=["health"])
 
 
-@api_router.get("/health", tags=["health"])
-@api_router.head("/health", include_in_schema=False)
+@health_router.get("/health")
+@health_router.head("/health", include_in_schema=False)
 async def get_health() -> dict[str, str]:
     return {"status": "ok"}
+
+
+def include_routers(app: FastAPI) -> None:
+    """A request is matched against each router in turn, so the busiest come first."""
+    for router in UPLOAD_ROUTERS:
+        app.include_router(router, dependencies=[Depends(authenticate_session)])
+    for router in MEMBER_ROUTERS:
+        app.include_router(router, dependencies=[Depends(authenticate_active_member)])
+    for router in [*PUBLIC_ROUTERS, health_router]:
+        app.include_router(router)

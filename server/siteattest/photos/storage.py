@@ -1,8 +1,6 @@
 """Photo files, named by company and digest. These methods block: call them in a thread."""
 
 import os
-from collections.abc import Iterator
-from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -20,6 +18,14 @@ def sync_directory(path: Path) -> None:
         os.close(descriptor)
 
 
+def create_directory(path: Path) -> None:
+    """Create `path` and its missing parents, each with a durable directory entry."""
+    if not path.is_dir():
+        create_directory(path.parent)
+        path.mkdir(exist_ok=True)
+        sync_directory(path.parent)
+
+
 @dataclass(frozen=True)
 class PhotoStorage:
     photo_directory: Path
@@ -32,29 +38,20 @@ class PhotoStorage:
     def get_original_path(self, sha256: str) -> Path:
         return self.company_directory / sha256[:2] / f"{sha256}.jpg"
 
-    @contextmanager
-    def stage_file(self, path: Path, content: bytes) -> Iterator[None]:
-        """Write `content` on entry. It appears at `path` on exit, unless the block raised.
-
-        The phone deletes its copy after our response, so the file must survive a power loss.
-        """
-        self.photo_directory.mkdir(parents=True, exist_ok=True)
-        temporary_path = self.photo_directory / f"{uuid4()}.tmp"
+    def save_file(self, path: Path, content: bytes) -> None:
+        """The phone deletes its copy after our response, so the file must survive a power loss."""
+        create_directory(path.parent)
+        temporary_path = path.with_name(f"{uuid4()}.tmp")
         try:
             with temporary_path.open("wb") as file:
                 file.write(content)
                 file.flush()
                 os.fsync(file.fileno())
-            yield
-            path.parent.mkdir(parents=True, exist_ok=True)
             temporary_path.replace(path)
-        finally:
+        except OSError:
             temporary_path.unlink(missing_ok=True)
+            raise
         sync_directory(path.parent)
-
-    def save_file(self, path: Path, content: bytes) -> None:
-        with self.stage_file(path, content):
-            pass
 
     def save_original(self, sha256: str, content: bytes) -> None:
         self.save_file(self.get_original_path(sha256), content)

@@ -3,15 +3,27 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Text, any_, case, exists, func, literal, or_, select, update
+from sqlalchemy import (
+    Executable,
+    Text,
+    any_,
+    bindparam,
+    case,
+    exists,
+    func,
+    literal,
+    or_,
+    select,
+    update,
+)
 
 from siteattest.attendance.hours import MAX_CHECK_IN_DURATION
 from siteattest.attendance.models import CheckIn
 from siteattest.attendance.phone_clock import CLOCK_TOLERANCE
 from siteattest.attendance.schemas import HistoryEntry
-from siteattest.submissions.models import Submission
+from siteattest.database import bind_ids
+from siteattest.submissions.models import Submission, build_audience
 from siteattest.submissions.schemas import SubmissionFlag
-from siteattest.sync.tables import Filter
 from siteattest.sync.write import CompanyWrite
 
 NO_CHECK_IN: SubmissionFlag = "noCheckIn"
@@ -35,21 +47,22 @@ TOGGLE_STALE_FLAGS_QUERY = (
         flags=case(
             (IS_FLAGGED, func.array_remove(Submission.flags, literal(NO_CHECK_IN, Text))),
             else_=func.array_append(Submission.flags, literal(NO_CHECK_IN, Text)),
-        )
+        ),
+        revision=bindparam("new_revision"),
     )
-    .returning(Submission)
-    .execution_options(synchronize_session=False, populate_existing=True)
+    .returning(Submission.member_id, Submission.site_id, Submission.is_complete)
 )
+TOGGLE_BY_ID_QUERY = TOGGLE_STALE_FLAGS_QUERY.where(Submission.id == any_(bind_ids("ids")))
 
 
-async def toggle_stale_flags(write: CompanyWrite, condition: Filter) -> None:
-    query = TOGGLE_STALE_FLAGS_QUERY.where(condition).values(revision=write.revision)
-    for submission in await write.session.scalars(query):
-        write.record_change(Submission, submission.get_audience())
+async def toggle_stale_flags(write: CompanyWrite, query: Executable, **parameters: object) -> None:
+    rows = await write.execute(query, {"new_revision": write.revision, **parameters})
+    for member_id, site_id, is_complete in rows.unique():
+        write.record_change(Submission, build_audience(member_id, site_id, is_complete))
 
 
 async def flag_submissions_without_check_in(write: CompanyWrite, submission_ids: set[UUID]) -> None:
-    await toggle_stale_flags(write, Submission.id.in_(submission_ids))
+    await toggle_stale_flags(write, TOGGLE_BY_ID_QUERY, ids=list(submission_ids))
 
 
 def get_earliest_in_at(check_in: CheckIn) -> datetime:
@@ -70,4 +83,4 @@ async def refresh_submission_flags(write: CompanyWrite, check_in_ids: set[UUID])
         & (Submission.received_at >= min(starts) - CLOCK_TOLERANCE)
         for member_id, starts in starts_by_member_id.items()
     ]
-    await toggle_stale_flags(write, or_(*conditions))
+    await toggle_stale_flags(write, TOGGLE_STALE_FLAGS_QUERY.where(or_(*conditions)))

@@ -13,6 +13,10 @@ SubmissionStatus = Literal["pending", "approved", "rejected"]
 HISTORY_KEY = ("site_id", "status", "captured_at", "id")
 
 
+def build_audience(member_id: UUID, site_id: UUID, is_complete: bool) -> Audience:
+    return Audience(member_ids={member_id}, reviewer_site_ids={site_id} if is_complete else set())
+
+
 class Submission(CompanyModel, kw_only=True):
     __tablename__ = "submissions"
     __table_args__ = (
@@ -66,5 +70,4 @@ class Submission(CompanyModel, kw_only=True):
     reject_reason: Mapped[str | None] = mapped_column(default=None)
 
     def get_audience(self) -> Audience:
-        reviewer_site_ids = {self.site_id} if self.is_complete else set()
-        return Audience(member_ids={self.member_id}, reviewer_site_ids=reviewer_site_ids)
+        return build_audience(self.member_id, self.site_id, self.is_complete)

@@ -14,6 +14,7 @@ from siteattest.submissions.flags import list_change_flags
 from siteattest.submissions.models import Submission
 from siteattest.submissions.schemas import Decision, NewSubmission
 from siteattest.sync.batch import Batch, Reference
+from siteattest.sync.bulk_insert import build_row
 from siteattest.sync.operation import Operation
 from siteattest.tasks.models import Task
 from siteattest.tasks.service import refresh_task_statuses
@@ -67,7 +68,8 @@ class CreateSubmission(Operation):
             )
         site = batch.get_row(Site, task.site_id)
         fence = evaluate_fence(fix, site, site.radius_m)
-        submission = Submission(
+        submission = build_row(
+            Submission,
             id=self.entity_id,
             company_id=actor.company_id,
             task_id=task.id,

@@ -7,7 +7,7 @@ from functools import cache
 from typing import TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, insert, inspect, or_, select
+from sqlalchemy import ColumnElement, Select, any_, inspect, or_, select
 
 from siteattest.database import CompanyModel, bind_ids
 from siteattest.errors import IdConflictError, NotFoundError
@@ -81,14 +81,8 @@ class Batch:
         return inspect(row).modified or row.revision == self.write.revision
 
     async def insert_new_rows(self) -> None:
-        """Bypasses the session's unit of work, which would cost more than the inserts."""
         for model, rows in self._new_rows.items():
-            for row in rows:
-                self.write.stamp_row(row)
-            table = model.metadata.tables[model.__tablename__]
-            names = table.columns.keys()
-            values = [{name: getattr(row, name) for name in names} for row in rows]
-            await self.write.session.execute(insert(table), values)
+            await self.write.insert_rows(model, rows)
 
     def defer_step(self, step: DeferredStep, row_id: UUID) -> None:
         """Run `step` once after the last operation, with every id passed for it."""

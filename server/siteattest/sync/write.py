@@ -1,15 +1,16 @@
 """The transaction in which a company's synced rows change."""
 
 from collections import defaultdict
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from fastapi import BackgroundTasks
-from sqlalchemy import bindparam, event, inspect, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import CursorResult, Executable, bindparam, event, inspect, update
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
 
@@ -21,6 +22,7 @@ from siteattest.errors import NotFoundError
 from siteattest.realtime.events import Event, EventName, publish_events
 from siteattest.resources import Resources
 from siteattest.settings import Settings
+from siteattest.sync.bulk_insert import copy_rows
 
 # The update locks the company row until commit, so revision order equals commit order and a
 # pull cannot skip a late commit. The lock also serializes every check made inside a write.
@@ -29,19 +31,24 @@ NEXT_REVISION_QUERY = (
     .where(Company.id == bindparam("company_id"))
     .values(head_revision=Company.head_revision + 1)
     .returning(Company.head_revision)
-    .execution_options(synchronize_session=False)
 )
 
 
 @dataclass(kw_only=True)
 class CompanyWrite:
     session: AsyncSession
+    connection: AsyncConnection
     settings: Settings
     company_id: UUID
     revision: int
     now: datetime = field(default_factory=get_now)
     changed_models: set[type[SyncedModel]] = field(default_factory=set)
+    stamped_ids: set[UUID] = field(default_factory=set)
     events: dict[EventName, Event] = field(default_factory=lambda: defaultdict(Event))
+
+    def is_first_since(self, revision: int) -> bool:
+        """If true, the company's rows are still as they were at `revision`."""
+        return self.revision == revision + 1
 
     def queue_event(self, name: EventName, audience: Audience, row_id: UUID | None = None) -> None:
         """Emit `name` after commit."""
@@ -57,7 +64,23 @@ class CompanyWrite:
 
     def stamp_row(self, row: SyncedModel) -> None:
         row.revision = self.revision
+        self.stamped_ids.add(row.id)
         self.record_change(type(row), row.get_audience())
+
+    async def execute(
+        self, query: Executable, parameters: Mapping[str, Any]
+    ) -> CursorResult[*tuple[Any, ...]]:
+        """Faster than `session.execute`, but it neither returns nor refreshes model instances."""
+        await self.session.flush()
+        return await self.connection.execute(query, parameters)
+
+    async def insert_rows(self, model: type[SyncedModel], rows: Sequence[SyncedModel]) -> None:
+        """Faster than `session.add_all`, but a later change to one of `rows` is not saved."""
+        for row in rows:
+            self.stamp_row(row)
+        # A pending update can free a unique key that one of `rows` takes.
+        await self.session.flush()
+        await copy_rows(self.connection, model, rows)
 
 
 @dataclass(kw_only=True)
@@ -99,11 +122,16 @@ async def open_company_write(
     With `background_tasks`, the events are published after the response instead of before it.
     """
     async with resources.create_session.begin() as session:
-        revision = await session.scalar(NEXT_REVISION_QUERY, {"company_id": company_id})
+        connection = await session.connection()
+        revision = await connection.scalar(NEXT_REVISION_QUERY, {"company_id": company_id})
         if revision is None:
             raise NotFoundError(f"company_id {company_id} does not exist")
         write = CompanyWrite(
-            session=session, settings=resources.settings, company_id=company_id, revision=revision
+            session=session,
+            connection=connection,
+            settings=resources.settings,
+            company_id=company_id,
+            revision=revision,
         )
         session.info["write"] = write
         yield write
@@ -118,7 +146,6 @@ async def open_member_write(
     resources: Resources, actor: Actor, background_tasks: BackgroundTasks | None = None
 ) -> AsyncIterator[MemberWrite]:
     async with open_company_write(resources, actor.company_id, background_tasks) as write:
-        # Any change to the member's rights since authentication took a revision in between.
-        if write.revision != actor.head_revision + 1:
+        if not write.is_first_since(actor.head_revision):
             actor = await load_actor(write.session, actor.session_id)
         yield MemberWrite(**vars(write), actor=actor)

@@ -6,6 +6,7 @@ from siteattest.schedules.occurrences import merge_schedule_fields
 from siteattest.sites.models import Site
 from siteattest.sites.service import get_schedulable_site
 from siteattest.sync.batch import Batch, Reference
+from siteattest.sync.bulk_insert import build_row
 from siteattest.sync.operation import Operation
 from siteattest.tasks.models import Task
 from siteattest.tasks.schemas import NewTask, TaskChanges
@@ -28,7 +29,8 @@ class CreateTask(Operation):
     async def apply(self, batch: Batch) -> None:
         site = get_schedulable_site(batch, self.payload.site_id)
         require_assignable(batch.get_row(Member, self.payload.assignee_id), site.id)
-        batch.add_row(Task(id=self.entity_id, company_id=site.company_id, **dict(self.payload)))
+        task = build_row(Task, id=self.entity_id, company_id=site.company_id, **vars(self.payload))
+        batch.add_row(task)
 
 
 class UpdateTask(Operation):

@@ -61,11 +61,10 @@ REFRESH_STATUSES_QUERY = (
         revision=bindparam("new_revision"),
     )
     .returning(Task.assignee_id, Task.site_id)
-    .execution_options(synchronize_session=False)
 )
 
 
 async def refresh_task_statuses(write: CompanyWrite, task_ids: set[UUID]) -> None:
     parameters = {"task_ids": list(task_ids), "new_revision": write.revision}
-    for assignee_id, site_id in await write.session.execute(REFRESH_STATUSES_QUERY, parameters):
+    for assignee_id, site_id in await write.execute(REFRESH_STATUSES_QUERY, parameters):
         write.record_change(Task, Audience(member_ids={assignee_id}, reviewer_site_ids={site_id}))

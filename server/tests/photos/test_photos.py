@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 
 import pytest
@@ -85,3 +86,12 @@ async def test_served_photo_has_no_exif_location(team, item, size):
     image = await download_image(team.supervisor, item, size)
 
     assert dict(image.getexif()) == {}
+
+
+async def test_concurrent_uploads_complete_their_submission_once(factory, team, events):
+    item = build_submission_item(await factory.create_task(team, photos_required=5))
+    await team.staff.push(item)
+
+    await asyncio.gather(*(team.staff.upload_photo(item, index) for index in range(5)))
+
+    assert [name for name, _ in events].count("submission:new") == 1

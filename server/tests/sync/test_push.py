@@ -77,3 +77,20 @@ async def test_batch_over_the_limit_returns_422(team):
     response = await team.owner.post("/sync/push", {"sentAt": get_now(), "items": items})
 
     assert response.status_code == 422
+
+
+async def test_refused_item_applies_when_it_is_retried_later(factory, team):
+    item = build_task_item(team)
+    await factory.update(team.site, archived=True)
+    await team.manager.push(item)
+    await factory.update(team.site, archived=False)
+
+    response = await team.manager.push(item)
+
+    assert [row["id"] for row in response["changes"]["tasks"]] == [str(item["entityId"])]
+
+
+async def test_item_sent_twice_in_one_batch_applies_once(team):
+    item = build_task_item(team)
+
+    assert await team.manager.push_outcomes(item, item) == ["applied", "applied"]
