@@ -5,10 +5,17 @@ from contextlib import aclosing, asynccontextmanager
 import socketio
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 import siteattest.models  # noqa: F401
 from siteattest.access_log import install_access_log_filter
-from siteattest.errors import DomainError, ErrorBody, handle_domain_error, handle_validation_error
+from siteattest.errors import (
+    DomainError,
+    ErrorBody,
+    handle_domain_error,
+    handle_pool_timeout,
+    handle_validation_error,
+)
 from siteattest.realtime.sockets import register_socket_handlers
 from siteattest.resources import Resources
 from siteattest.routes import include_routers
@@ -43,11 +50,13 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         separate_input_output_schemas=False,
         # The documentation pages would load scripts from a third party.
         docs=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         max_body_size=MAX_BODY_BYTES,
         responses={"4XX": {"model": ErrorBody}},
         exception_handlers={
             DomainError: handle_domain_error,
             RequestValidationError: handle_validation_error,
+            PoolTimeoutError: handle_pool_timeout,
         },
     )
     app.state.resources = resources

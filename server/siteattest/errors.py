@@ -1,5 +1,6 @@
 """Domain errors. Each has a stable `code`, which the app translates."""
 
+import logging
 from typing import Any, ClassVar
 
 from fastapi import Request
@@ -8,6 +9,8 @@ from fastapi.responses import JSONResponse
 from pydantic import Field
 
 from siteattest.schemas import Schema
+
+logger = logging.getLogger(__name__)
 
 
 class DomainError(Exception):
@@ -43,6 +46,11 @@ class IdConflictError(DomainError):
     code = "id_conflict"
 
 
+class ServerUnavailableError(DomainError):
+    code = "server_unavailable"
+    status_code = 503
+
+
 def add_error_code_enum(json_schema: dict[str, Any]) -> None:
     json_schema["enum"] = sorted(error_type.code for error_type in DomainError.__subclasses__())
 
@@ -64,3 +72,9 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     # The input values are omitted because they can hold passwords.
     details = [f"{'.'.join(map(str, item['loc']))}: {item['msg']}" for item in error.errors()[:5]]
     return await handle_domain_error(request, InvalidInputError("; ".join(details)))
+
+
+async def handle_pool_timeout(request: Request, error: Exception) -> JSONResponse:
+    """A 500 would make phones resend their batches item by item, and so add to the load."""
+    logger.warning("No database connection became free: %s", error)
+    return await handle_domain_error(request, ServerUnavailableError("The server is overloaded"))

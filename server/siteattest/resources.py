@@ -1,7 +1,10 @@
 """The connections that one API process or background job shares."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from typing import Annotated
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 import socketio
 from fastapi import Depends, Request
@@ -18,6 +21,10 @@ SESSION_SETTINGS = {
     # The default of 4 models a spinning disk, and prefers table scans to index lookups.
     "random_page_cost": "1.1",
 }
+# Shorter than the app's request timeout, so that the phone receives the refusal.
+POOL_TIMEOUT_SECONDS = 20
+# One write holds the company's lock, and the next waits for it.
+MAX_WRITE_CONNECTIONS_PER_COMPANY = 2
 
 
 class Resources:
@@ -27,6 +34,7 @@ class Resources:
             settings.asyncpg_url,
             pool_size=settings.database_pool_size,
             max_overflow=0,
+            pool_timeout=POOL_TIMEOUT_SECONDS,
             # The most recently used connection has the statements prepared already.
             pool_use_lifo=True,
             hide_parameters=True,
@@ -45,6 +53,12 @@ class Resources:
             # Connections authenticate with a token, not a cookie, so the origin grants nothing.
             cors_allowed_origins="*",
         )
+        self._write_semaphores = WeakValueDictionary[UUID, asyncio.Semaphore]()
+
+    def get_write_semaphore(self, company_id: UUID) -> asyncio.Semaphore:
+        """Keeps the writes that wait for one company's lock from taking the whole pool."""
+        semaphore = asyncio.Semaphore(MAX_WRITE_CONNECTIONS_PER_COMPANY)
+        return self._write_semaphores.setdefault(company_id, semaphore)
 
     async def aclose(self) -> None:
         await self.engine.dispose()

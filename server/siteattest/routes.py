@@ -50,7 +50,7 @@ async def get_health() -> dict[str, str]:
 
 
 def include_routers(app: FastAPI) -> None:
-    """A request is matched against each router in turn, so the busiest come first."""
+    """The routers have no common parent, because FastAPI would walk it on every request."""
     for router in UPLOAD_ROUTERS:
         app.include_router(router, dependencies=[Depends(authenticate_session)])
     for router in MEMBER_ROUTERS:

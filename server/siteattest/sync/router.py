@@ -1,9 +1,9 @@
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Query, Response
+from fastapi import APIRouter, BackgroundTasks, Query, Request, Response
 
 from siteattest.auth.dependencies import CurrentActor, SessionActor
-from siteattest.resources import CurrentResources
+from siteattest.resources import CurrentResources, get_resources
 from siteattest.sync.pull import pull_page
 from siteattest.sync.push import apply_items, read_pushed_rows
 from siteattest.sync.rows import build_changes_response
@@ -29,10 +29,12 @@ async def push_items(
 
 @router.get("/sync/pull", response_model=PullResponse)
 async def pull_changes(
+    request: Request,
     actor: CurrentActor,
-    resources: CurrentResources,
     since: Annotated[str, Query(max_length=1000)] = "",
 ) -> Response:
+    # As a dependency, `resources` would add a tenth to the time of an idle pull.
+    resources = await get_resources(request)
     page = await pull_page(resources, actor, since)
     return build_changes_response(
         page.json_by_table,

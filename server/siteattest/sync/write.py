@@ -121,7 +121,10 @@ async def open_company_write(
 
     With `background_tasks`, the events are published after the response instead of before it.
     """
-    async with resources.create_session.begin() as session:
+    async with (
+        resources.get_write_semaphore(company_id),
+        resources.create_session.begin() as session,
+    ):
         connection = await session.connection()
         revision = await connection.scalar(NEXT_REVISION_QUERY, {"company_id": company_id})
         if revision is None:
