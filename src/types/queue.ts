@@ -19,7 +19,6 @@ export type OperationInput = WithoutEnvelope<Operation>;
 export type ErrorCode =
   | Schemas['ErrorBody']['code']
   | 'network'
-  | 'server_unavailable'
   | 'request_refused'
   | 'photo_missing'
   | 'disk_full'

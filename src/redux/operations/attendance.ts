@@ -107,8 +107,8 @@ export const ATTENDANCE_OPERATIONS = {
       const site = overlay.findRow('sites', siteId);
       if (!overlay.findRow('checkIns', entityId)) {
         overlay
-          .listRows('checkIns')
-          .filter(other => other.memberId === memberId && !other.outAt)
+          .listRows('checkIns', 'memberId', memberId)
+          .filter(other => !other.outAt)
           .forEach(other => closeCheckIn(overlay, other, inAt, 'autoClosed'));
       }
       overlay.createRow('checkIns', {

@@ -14,8 +14,12 @@ export interface OverlayWriter {
     name: TName,
     id: string,
   ): TableRow<TName> | undefined;
-  /** Copies the whole table: prefer `findRow`. */
-  listRows<TName extends TableName>(name: TName): TableRow<TName>[];
+  /** Returns the rows whose `field` equals `value`. */
+  listRows<TName extends TableName>(
+    name: TName,
+    field: keyof TableRow<TName>,
+    value: string,
+  ): TableRow<TName>[];
   /** Keeps the server's row if it has already arrived. */
   createRow<TName extends TableName>(name: TName, row: ServerRow<TName>): void;
   /** Does nothing if the row is missing. */

@@ -41,7 +41,7 @@ export const SCHEDULE_OPERATIONS = {
       if (!shift || !member) {
         return;
       }
-      for (const task of overlay.listRows('tasks')) {
+      for (const task of overlay.listRows('tasks', 'siteId', shift.siteId)) {
         if (isTaskOfShift(task, shift)) {
           overlay.updateRow('tasks', task.id, {
             assigneeId: memberId,

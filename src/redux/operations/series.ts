@@ -39,14 +39,10 @@ function updateOccurrences<TName extends OccurrenceTable>(
   buildChanges: (date: string, timeZone: string) => RowChanges<TName>,
 ): void {
   const timeZone = findTimeZone(overlay, name, entityId);
-  for (const row of overlay.listRows<OccurrenceTable>(name)) {
+  const rows = overlay.listRows<OccurrenceTable>(name, 'seriesId', entityId);
+  for (const row of rows) {
     const date = row.occurrenceDate;
-    if (
-      row.seriesId !== entityId ||
-      !date ||
-      !timeZone ||
-      ('status' in row && row.status !== 'open')
-    ) {
+    if (!date || !timeZone || ('status' in row && row.status !== 'open')) {
       continue;
     }
     const isUpcoming =
