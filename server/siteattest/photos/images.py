@@ -51,7 +51,8 @@ def validate_jpeg(content: bytes) -> None:
 def render_jpeg(path: Path, max_edge_px: int = MAX_EDGE_PX) -> bytes:
     """Return the image upright and without metadata, so without any EXIF location."""
     with Image.open(path) as image:
-        image.thumbnail((max_edge_px, max_edge_px))
+        # With this gap, libjpeg decodes the app's 1,600 px photo at half size for a thumbnail.
+        image.thumbnail((max_edge_px, max_edge_px), reducing_gap=1.5)
         # Pillow raises unrelated exception types for malformed EXIF tags. The pixels are intact.
         with suppress(Exception):
             ImageOps.exif_transpose(image, in_place=True)
