@@ -10,6 +10,7 @@ import { expect, test } from './support/fixtures';
 import { getAppLink, readMail } from './support/mail';
 import { createEmail, type TestMember } from './support/member';
 import type { Phone } from './support/phone';
+import { openTask, takePhotos } from './support/task-steps';
 
 const STAFF_TABS = ['Tasks', 'Check-in', 'Announcements', 'Settings'];
 
@@ -151,4 +152,23 @@ test('deactivation ends access at once and hands tasks to a successor', async ({
   expect((await company.owner.pullRows()).tasks).toMatchObject([
     { id: task.id, assigneeId: company.supervisor.id },
   ]);
+});
+
+test('a deactivated member submits the photos that they had already taken', async ({
+  company,
+  openPhone,
+}) => {
+  const task = await company.addTask();
+  const supervisorPhone = await openPhone(company.supervisor);
+  await supervisorPhone.getByRole('tab', { name: 'Review' }).click();
+  const phone = await openPhone(company.staff);
+  await openTask(phone, task.title);
+  await takePhotos(phone, 1);
+  await company.owner.api.post(`/members/${company.staff.id}/deactivate`, {});
+  await expect(phone.getByText('Your access has ended')).toBeVisible();
+
+  await getButton(phone, 'Submit').click();
+
+  await expect(getButton(supervisorPhone, /^Approve/)).toBeVisible();
+  await expect(phone.getByText(task.title)).toBeHidden();
 });

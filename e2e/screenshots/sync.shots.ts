@@ -59,6 +59,20 @@ test('a deactivated member with unsent work', async ({
   await capture(phone, 'sync-deactivated');
 });
 
+test('a deactivated member with a finished draft', async ({
+  company,
+  openPhone,
+  t,
+}) => {
+  const task = await company.addTask();
+  const phone = await openPhone(company.staff);
+  await openTask(phone, task.title);
+  await takePhotos(phone, 1, t);
+  await company.owner.api.post(`/members/${company.staff.id}/deactivate`, {});
+  await expect(phone.getByText(t('sync.deactivated.title'))).toBeVisible();
+  await capture(phone, 'sync-deactivated-draft');
+});
+
 test('a queue that cannot be read at start-up', async ({
   company,
   openPhone,

@@ -80,6 +80,7 @@ export function submitDraft(
   task: Task,
   note: string,
   fix: LocationFix | null,
+  capturedAt = toIsoString(Date.now()),
 ): Thunk {
   return commitQueue(queue => {
     const photos = queue.draftsByTaskId[task.id]?.photos ?? [];
@@ -91,7 +92,7 @@ export function submitDraft(
     const payload = {
       taskId: task.id,
       note: removeInvalidCharacters(note).trim(),
-      capturedAt: toIsoString(Date.now()),
+      capturedAt,
       fix,
       photos,
     };

@@ -11,12 +11,18 @@ import { useSignOut } from '../../hooks/useSignOut';
 import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectCompany } from '../../redux/selectors/identity';
 import { selectQueueItems } from '../../redux/selectors/sync';
+import { selectDrafts } from '../../redux/selectors/tasks';
+import { FinishedDraftCard } from './FinishedDraftCard';
 import { QueueItemCard } from './QueueItemCard';
 
 export function DeactivatedScreen(): JSX.Element {
   const { t } = useTranslation();
   const company = useStoreSelector(selectCompany);
   const items = useStoreSelector(selectQueueItems);
+  const drafts = Object.values(useStoreSelector(selectDrafts)).filter(
+    ({ task, photos }) => photos.length >= task.photosRequired,
+  );
+  const hasUnsentWork = items.length + drafts.length > 0;
   const signOut = useAction(useSignOut());
 
   return (
@@ -27,7 +33,7 @@ export function DeactivatedScreen(): JSX.Element {
         <>
           <ErrorNotice message={signOut.errorMessage} />
           <Button
-            variant={items.length > 0 ? 'outline' : 'primary'}
+            variant={hasUnsentWork ? 'outline' : 'primary'}
             label={t('sync.signOut')}
             onPress={signOut.run}
           />
@@ -38,13 +44,16 @@ export function DeactivatedScreen(): JSX.Element {
         illustration="error"
         title={t('sync.deactivated.title')}
         message={t(
-          items.length > 0
+          hasUnsentWork
             ? 'sync.deactivated.unsent'
             : 'sync.deactivated.message',
           { company: company.name },
         )}
       />
       <Stack gap="sm">
+        {drafts.map(draft => (
+          <FinishedDraftCard key={draft.task.id} draft={draft} />
+        ))}
         {items.map(item => (
           <QueueItemCard key={item.operation.id} item={item} />
         ))}
