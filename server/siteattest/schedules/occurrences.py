@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import exists, true
 
@@ -44,9 +45,10 @@ async def merge_schedule_fields(
     """Call `merge_fields`, and remove a reassigned `row` from its former member's phones."""
     former_member_id = row.member_id
     merge_fields(row, values, updated_at)
-    if row.member_id == former_member_id:
-        return
-    former_member = await write.session.get_one(Member, former_member_id)
-    former_member.scope_version += 1
-    if isinstance(row, Task):
-        row.former_assignee_ids = sorted({*row.former_assignee_ids, former_member_id})
+    if row.member_id != former_member_id:
+        former_member = await write.session.get_one(Member, former_member_id)
+        former_member.scope_version += 1
+    if isinstance(row, Task) and isinstance(assignee_id := values.get("assignee_id"), UUID):
+        # An assignee whose edit lost can have worked on the task too: a Manager, while offline.
+        assignee_ids = {*row.former_assignee_ids, former_member_id, assignee_id}
+        row.former_assignee_ids = sorted(assignee_ids - {row.assignee_id})

@@ -4,7 +4,7 @@ import pytest
 
 from siteattest.clock import get_now
 from siteattest.tasks.models import Task
-from tests.support.phone import build_item, build_task_item
+from tests.support.phone import build_item, build_submission_item, build_task_item
 
 
 def build_edit(task, updated_at=None, **changes):
@@ -71,3 +71,13 @@ async def test_reassigned_task_leaves_the_former_assignees_phone(factory, team):
     page = await team.staff.pull_page()
     assert page["startsSnapshot"]
     assert "tasks" not in page["changes"]
+
+
+async def test_manager_whose_offline_self_assignment_loses_can_submit(factory, team):
+    task = await factory.create_task(team)
+    await team.owner.push(build_edit(task, assigneeId=team.supervisor.id))
+    self_assignment = build_edit(task, get_now() - timedelta(hours=1), assigneeId=team.manager.id)
+
+    outcomes = await team.manager.push_outcomes(self_assignment, build_submission_item(task))
+
+    assert outcomes == ["applied", "applied"]
