@@ -78,7 +78,8 @@ class Batch:
 
     def has_changed(self, row: CompanyModel) -> bool:
         """Return whether an earlier operation of this batch added or edited `row`."""
-        return inspect(row).modified or row.revision == self.write.revision
+        state = inspect(row)
+        return state.transient or state.modified or row.revision == self.write.revision
 
     async def insert_new_rows(self) -> None:
         for model, rows in self._new_rows.items():

@@ -27,7 +27,7 @@ def get_default_factories(model: type[Base]) -> dict[str, Callable[[], object]]:
 
 
 def build_row(model: Callable[Fields, RowT], *_: Fields.args, **values: Fields.kwargs) -> RowT:
-    """Equals `model(**values)`, but fills the instance as a query does, which is 4 times faster."""
+    """Equals `model(**values)`, but fills the instance as a query does, without change events."""
     mapper: Mapper[RowT] = inspect(model)
     for name, create_default in get_default_factories(mapper.class_).items():
         if name not in values:
