@@ -22,7 +22,7 @@ from siteattest.routes import include_routers
 from siteattest.settings import Settings
 
 MAX_BODY_BYTES = 5 * 1024 * 1024
-GC_ALLOCATION_THRESHOLD = 20_000
+GC_ALLOCATION_THRESHOLD = 5_000
 
 
 def tune_garbage_collector() -> None:
