@@ -67,3 +67,7 @@ export function isDone(status: TaskStatus): boolean {
 export function countDone(tasks: readonly TaskProgress[]): number {
   return tasks.filter(({ status }) => isDone(status)).length;
 }
+
+export function countMissingPhotos(task: Task, photoCount: number): number {
+  return Math.max(task.photosRequired - photoCount, 0);
+}

@@ -6,6 +6,7 @@ import type { Draft } from '../../types/queue';
 import type { Task } from '../../types/rows';
 import { toIsoString } from '../../utils/dates';
 import { createId } from '../../utils/ids';
+import { countMissingPhotos } from '../../utils/task-status';
 import { removeInvalidCharacters } from '../../utils/text';
 import type { Thunk } from '../store';
 import { buildQueueItem, commitQueue, deleteUnsentPhoto } from './queue';
@@ -84,7 +85,7 @@ export function submitDraft(
 ): Thunk {
   return commitQueue(queue => {
     const photos = queue.draftsByTaskId[task.id]?.photos ?? [];
-    if (photos.length < task.photosRequired) {
+    if (countMissingPhotos(task, photos.length) > 0) {
       throw new Error(
         `photos must hold ${task.photosRequired} photos, got ${photos.length}`,
       );

@@ -12,6 +12,7 @@ import { useSyncRefresh } from '../../hooks/useSyncRefresh';
 import { selectCompany } from '../../redux/selectors/identity';
 import { selectQueueItems } from '../../redux/selectors/sync';
 import { selectDrafts } from '../../redux/selectors/tasks';
+import { countMissingPhotos } from '../../utils/task-status';
 import { FinishedDraftCard } from './FinishedDraftCard';
 import { QueueItemCard } from './QueueItemCard';
 
@@ -20,7 +21,7 @@ export function DeactivatedScreen(): JSX.Element {
   const company = useStoreSelector(selectCompany);
   const items = useStoreSelector(selectQueueItems);
   const drafts = Object.values(useStoreSelector(selectDrafts)).filter(
-    ({ task, photos }) => photos.length >= task.photosRequired,
+    ({ task, photos }) => countMissingPhotos(task, photos.length) === 0,
   );
   const hasUnsentWork = items.length + drafts.length > 0;
   const signOut = useAction(useSignOut());

@@ -21,7 +21,11 @@ import { selectSiteTimeZone } from '../../redux/selectors/identity';
 import { selectIsOffline } from '../../redux/selectors/sync';
 import { selectDrafts } from '../../redux/selectors/tasks';
 import { removeDraftPhoto, submitDraft } from '../../redux/thunks/drafts';
-import { MAX_PHOTO_COUNT, type TaskProgress } from '../../utils/task-status';
+import {
+  countMissingPhotos,
+  MAX_PHOTO_COUNT,
+  type TaskProgress,
+} from '../../utils/task-status';
 import { AttemptList, AttemptOutcome } from './AttemptList';
 import { CaptureTile } from './CaptureTile';
 import { LocationNotice } from './LocationNotice';
@@ -82,7 +86,7 @@ export function SubmitTaskView({
     navigation.goBack();
   });
 
-  const missingCount = task.photosRequired - photos.length;
+  const missingCount = countMissingPhotos(task, photos.length);
   const errorMessage =
     submit.errorMessage ??
     capture.errorMessage ??
