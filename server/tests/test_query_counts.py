@@ -51,8 +51,8 @@ async def list_scenario_statements(scenario, fixture):
     return statements
 
 
-def test_every_route_and_operation_has_a_scenario(app):
-    assert list_missing_scenarios(app.openapi()) == []
+def test_every_route_and_operation_has_a_scenario():
+    assert list_missing_scenarios() == []
 
 
 @pytest.mark.parametrize("name", SCENARIOS)
