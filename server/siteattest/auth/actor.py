@@ -18,7 +18,7 @@ from sqlalchemy import (
     type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from siteattest.auth.models import AuthSession
 from siteattest.companies.models import Company
@@ -108,8 +108,8 @@ def build_actor(row: Sequence[Any] | None) -> Actor:
     return actor._replace(site_ids=list(actor.site_ids))
 
 
-async def load_actor(connection: AsyncConnection | AsyncSession, session_id: UUID) -> Actor:
-    result = await connection.execute(ACTOR_QUERY, {"session_ids": [session_id]})
+async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
+    result = await session.execute(ACTOR_QUERY, {"session_ids": [session_id]})
     return build_actor(result.first())
 
 

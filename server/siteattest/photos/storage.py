@@ -26,6 +26,22 @@ def create_directory(path: Path) -> None:
         sync_directory(path.parent)
 
 
+def write_file_durably(path: Path, content: bytes) -> None:
+    """The phone deletes its copy after our response, so the file must survive a power loss."""
+    create_directory(path.parent)
+    temporary_path = path.with_name(f"{uuid4()}.tmp")
+    try:
+        with temporary_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
+        temporary_path.replace(path)
+    except OSError:
+        temporary_path.unlink(missing_ok=True)
+        raise
+    sync_directory(path.parent)
+
+
 @dataclass(frozen=True)
 class PhotoStorage:
     photo_directory: Path
@@ -38,23 +54,8 @@ class PhotoStorage:
     def get_original_path(self, sha256: str) -> Path:
         return self.company_directory / sha256[:2] / f"{sha256}.jpg"
 
-    def save_file(self, path: Path, content: bytes) -> None:
-        """The phone deletes its copy after our response, so the file must survive a power loss."""
-        create_directory(path.parent)
-        temporary_path = path.with_name(f"{uuid4()}.tmp")
-        try:
-            with temporary_path.open("wb") as file:
-                file.write(content)
-                file.flush()
-                os.fsync(file.fileno())
-            temporary_path.replace(path)
-        except OSError:
-            temporary_path.unlink(missing_ok=True)
-            raise
-        sync_directory(path.parent)
-
     def save_original(self, sha256: str, content: bytes) -> None:
-        self.save_file(self.get_original_path(sha256), content)
+        write_file_durably(self.get_original_path(sha256), content)
 
     def read_full_size(self, sha256: str) -> bytes:
         return render_jpeg(self.get_original_path(sha256))
@@ -63,5 +64,5 @@ class PhotoStorage:
         original_path = self.get_original_path(sha256)
         thumbnail_path = original_path.with_suffix(".thumbnail.jpg")
         if not thumbnail_path.exists():
-            self.save_file(thumbnail_path, render_jpeg(original_path, THUMBNAIL_EDGE_PX))
+            write_file_durably(thumbnail_path, render_jpeg(original_path, THUMBNAIL_EDGE_PX))
         return thumbnail_path.read_bytes()

@@ -8,10 +8,8 @@ export interface CardProps {
   children: ReactNode;
   stripeTone?: Tone;
   onPress?: () => void;
-
   /** A control beside the pressable area. */
   trailing?: ReactNode;
-
   /** Overrides the padding or the layout around `children`. */
   contentStyle?: StyleProp<ViewStyle>;
 }

@@ -59,7 +59,6 @@ export function ChoiceChips<TValue extends OptionValue>(
               role={isMultiple ? 'checkbox' : 'radio'}
               aria-checked={isSelected}
               aria-label={option.description ?? option.label}
-
               onPress={() => selectValue(option.value)}
               style={[
                 styles.chip,

@@ -13,7 +13,6 @@ export interface CodeFieldProps {
   onChange: (code: string) => void;
   error?: string;
   label: string;
-
   autoFocus?: boolean;
 }
 
@@ -30,7 +29,6 @@ export function CodeField({
   onChange,
   error,
   label,
-
   autoFocus = true,
 }: CodeFieldProps): JSX.Element {
   const { colors, isDark } = useTheme();

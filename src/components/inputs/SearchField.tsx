@@ -22,7 +22,6 @@ export function SearchField({
     <TextField
       label={label ?? t('common.search')}
       isLabelHidden
-
       role="searchbox"
       icon={Search}
       value={value}

@@ -35,7 +35,6 @@ export function SegmentedControl<TValue extends OptionValue>({
             role="radio"
             aria-checked={isSelected}
             aria-label={option.label}
-
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >

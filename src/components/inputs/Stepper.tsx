@@ -13,7 +13,6 @@ export interface StepperProps {
   value: number;
   min: number;
   max: number;
-
   onChange: (value: number) => void;
 }
 
@@ -22,7 +21,6 @@ export function Stepper({
   value,
   min,
   max,
-
   onChange,
 }: StepperProps): JSX.Element {
   const { t } = useTranslation();

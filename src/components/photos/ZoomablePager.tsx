@@ -15,7 +15,6 @@ import { usePagerGestures } from './usePagerGestures';
 export interface ZoomablePagerProps {
   pageCount: number;
   renderPage: (index: number) => ReactNode;
-
   initialIndex?: number;
   /** Raises the page dots above content that overlays the pager. */
   dotsBottomInset?: number;
@@ -25,7 +24,6 @@ export interface ZoomablePagerProps {
 export function ZoomablePager({
   pageCount,
   renderPage,
-
   initialIndex = 0,
   dotsBottomInset = 0,
 }: ZoomablePagerProps): JSX.Element {

@@ -90,7 +90,6 @@ function OptionRow({
     <Touchable
       role={role}
       aria-checked={isSelected}
-
       onPress={onPress}
       style={styles.row}
     >

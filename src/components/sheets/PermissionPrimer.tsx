@@ -15,7 +15,6 @@ export interface PermissionPrimerProps {
   icon: LucideIcon;
   title: string;
   message: string;
-
   onContinue: () => void;
   onClose: () => void;
 }
@@ -25,7 +24,6 @@ export function PermissionPrimer({
   icon,
   title,
   message,
-
   onContinue,
   onClose,
 }: PermissionPrimerProps): JSX.Element | null {

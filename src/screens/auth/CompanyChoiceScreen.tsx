@@ -50,12 +50,7 @@ export function CompanyChoiceScreen({
   const messageKey = hasLogin ? 'formerMessage' : 'newMessage';
 
   return (
-    <StackScreen
-      title={t('auth.noCompany.title')}
-      isScrollable
-
-      footer={footer}
-    >
+    <StackScreen title={t('auth.noCompany.title')} isScrollable footer={footer}>
       <EmptyState
         illustration="people"
         title={t('auth.noCompany.heading')}
