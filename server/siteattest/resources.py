@@ -2,13 +2,16 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 from weakref import WeakValueDictionary
 
 import socketio
 from fastapi import Depends, Request
+from sqlalchemy import event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from siteattest.auth.actor import ActorLoader
 from siteattest.settings import Settings
@@ -27,6 +30,13 @@ POOL_TIMEOUT_SECONDS = 20
 MAX_WRITE_CONNECTIONS_PER_COMPANY = 2
 
 
+def require_open_connection(connection_record: ConnectionPoolEntry, **_context: object) -> None:
+    """Makes the pool replace a connection that PostgreSQL has closed, as at a restart."""
+    driver_connection: Any = connection_record.driver_connection
+    if driver_connection.is_closed():
+        raise DisconnectionError("The pooled connection is closed")
+
+
 class Resources:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
@@ -40,8 +50,9 @@ class Resources:
             hide_parameters=True,
             connect_args={"server_settings": SESSION_SETTINGS},
         )
+        event.listen(self.engine.sync_engine, "checkout", require_open_connection, named=True)
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
-        self.actor_loader = ActorLoader(self.autocommit_engine)
+        self.actor_loader = ActorLoader(self.engine)
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.socket_manager = socketio.AsyncRedisManager(
             settings.redis_url, channel=f"{settings.redis_prefix}:socketio"

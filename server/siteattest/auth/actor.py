@@ -22,6 +22,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from siteattest.auth.models import AuthSession
 from siteattest.companies.models import Company
+from siteattest.compiled_query import CompiledQuery, open_driver_connection
 from siteattest.database import bind_ids
 from siteattest.errors import ForbiddenError, NotFoundError, UnauthenticatedError
 from siteattest.members.models import Member, Role
@@ -78,7 +79,7 @@ def build_placeholder_actor(role: Role) -> Actor:
 # Either can move revisions backwards, which invalidates every pull cursor.
 DATABASE_EPOCH = "companies.tableoid || '-' || extract(epoch FROM pg_postmaster_start_time())"
 
-ACTOR_QUERY = (
+ACTOR_QUERY = CompiledQuery(
     select(
         AuthSession.id,
         AuthSession.synced_at,
@@ -109,7 +110,7 @@ def build_actor(row: Sequence[Any] | None) -> Actor:
 
 
 async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
-    result = await session.execute(ACTOR_QUERY, {"session_ids": [session_id]})
+    result = await session.execute(ACTOR_QUERY.statement, {"session_ids": [session_id]})
     return build_actor(result.first())
 
 
@@ -142,6 +143,6 @@ class ActorLoader:
             await asyncio.wait([self._previous_query], timeout=MAX_BATCH_DELAY_SECONDS)
         session_ids, self._waiting_ids = self._waiting_ids, []
         self._previous_query, self._next_query = self._next_query, None
-        async with self._engine.connect() as connection:
-            rows = await connection.execute(ACTOR_QUERY, {"session_ids": session_ids})
+        async with open_driver_connection(self._engine) as connection:
+            rows = await ACTOR_QUERY.fetch_rows(connection, {"session_ids": session_ids})
         return {row[0]: row for row in rows}

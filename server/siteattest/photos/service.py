@@ -6,6 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import insert, select
 
 from siteattest.auth.actor import Actor
+from siteattest.compiled_query import CompiledQuery, open_driver_connection
 from siteattest.errors import DomainError, NotFoundError
 from siteattest.photos.images import validate_jpeg
 from siteattest.photos.models import Photo
@@ -18,7 +19,7 @@ from siteattest.submissions.models import Submission
 from siteattest.submissions.scope import build_submission_scope
 from siteattest.sync.write import MemberWrite, open_member_write
 
-INSERT_PHOTO_QUERY = insert(Photo)
+INSERT_PHOTO_QUERY = CompiledQuery(insert(Photo))
 
 
 class ChecksumMismatchError(DomainError):
@@ -57,7 +58,7 @@ async def receive_photo(
     resources: Resources, actor: Actor, upload: PhotoUpload, background_tasks: BackgroundTasks
 ) -> None:
     """Authorize, store the file, then record it, so that the company's lock covers no file I/O."""
-    async with resources.autocommit_engine.connect() as connection:
+    async with open_driver_connection(resources.engine) as connection:
         target = await load_upload_target(connection, actor, upload)
     storage = PhotoStorage(resources.settings.photo_directory, actor.company_id)
     await run_in_threadpool(store_file, storage, upload)

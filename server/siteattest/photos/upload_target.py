@@ -3,18 +3,19 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from asyncpg import Connection
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
 
 from siteattest.auth.access import require_active_member, require_subscription
 from siteattest.auth.actor import Actor
+from siteattest.compiled_query import CompiledQuery
 from siteattest.errors import IdConflictError, NotFoundError
 from siteattest.photos.models import Photo
 from siteattest.photos.schemas import PhotoUpload
 from siteattest.submissions.models import Submission
 
 RECORDED_COUNT = select(func.count()).where(Photo.submission_id == Submission.id)
-TARGET_QUERY = (
+TARGET_QUERY = CompiledQuery(
     select(
         Submission.task_id,
         Submission.photos,
@@ -42,7 +43,7 @@ class UploadTarget:
 
 
 async def load_upload_target(
-    connection: AsyncConnection, actor: Actor, upload: PhotoUpload
+    connection: Connection, actor: Actor, upload: PhotoUpload
 ) -> UploadTarget:
     submission_id = upload.submission_id
     parameters = {
@@ -50,18 +51,22 @@ async def load_upload_target(
         "photo_id": upload.id,
         "member_id": actor.member_id,
     }
-    row = (await connection.execute(TARGET_QUERY, parameters)).first()
-    if row is None:
+    rows = await TARGET_QUERY.fetch_rows(connection, parameters)
+    if not rows:
         raise NotFoundError(f"submission_id {submission_id} does not exist")
-    if str(upload.id) not in (photo["id"] for photo in row.photos):
+    [row] = rows
+    if str(upload.id) not in (photo["id"] for photo in row["photos"]):
         raise NotFoundError(f"submission_id {submission_id} does not declare photo {upload.id}")
     # The value of `get_earliest_estimate` with which the submission was accepted.
-    captured_at = min(row.captured_at, row.captured_at - row.clock_error)
+    captured_at = min(row["captured_at"], row["captured_at"] - row["clock_error"])
     require_active_member(actor, captured_at)
     require_subscription(actor, captured_at)
 
-    is_recorded = row.recorded_sha256 is not None
-    is_same = (row.recorded_submission_id, row.recorded_sha256) == (submission_id, upload.sha256)
+    is_recorded = row["recorded_sha256"] is not None
+    is_same = (row["recorded_submission_id"], row["recorded_sha256"]) == (
+        submission_id,
+        upload.sha256,
+    )
     if is_recorded and not is_same:
         raise IdConflictError(f"Photo {upload.id} already exists with other content")
-    return UploadTarget(row.task_id, is_recorded, len(row.photos) - row.recorded_count)
+    return UploadTarget(row["task_id"], is_recorded, len(row["photos"]) - row["recorded_count"])

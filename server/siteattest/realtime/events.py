@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import Boolean, any_, bindparam, func, or_, select
 
 from siteattest.auth.models import AuthSession
+from siteattest.compiled_query import CompiledQuery, open_driver_connection
 from siteattest.database import Audience, bind_ids
 from siteattest.members.models import Member
 from siteattest.resources import Resources
@@ -20,7 +21,7 @@ EventName = Literal[
 ]
 
 # Recipients are resolved per event, so a role change or a sign-out applies to open sockets.
-RECIPIENTS_QUERY = (
+RECIPIENTS_QUERY = CompiledQuery(
     select(AuthSession.id)
     .join(Member)
     .where(
@@ -59,9 +60,9 @@ async def emit_event(
         "member_ids": list(event.audience.member_ids),
         "site_ids": list(event.audience.reviewer_site_ids),
     }
-    async with resources.autocommit_engine.connect() as connection:
-        session_ids = (await connection.scalars(RECIPIENTS_QUERY, parameters)).all()
-    rooms = [get_room_name(company_id, session_id) for session_id in session_ids]
+    async with open_driver_connection(resources.engine) as connection:
+        sessions = await RECIPIENTS_QUERY.fetch_rows(connection, parameters)
+    rooms = [get_room_name(company_id, session["id"]) for session in sessions]
     if rooms:
         payload = {"ids": [str(row_id) for row_id in event.ids]}
         async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):

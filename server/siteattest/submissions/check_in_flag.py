@@ -1,10 +1,11 @@
 """Keeps the `noCheckIn` flag consistent with the check-ins, in whichever order the two arrive."""
 
+from collections.abc import Iterable, Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    Executable,
     Text,
     any_,
     bindparam,
@@ -21,6 +22,7 @@ from siteattest.attendance.hours import MAX_CHECK_IN_DURATION
 from siteattest.attendance.models import CheckIn
 from siteattest.attendance.phone_clock import CLOCK_TOLERANCE
 from siteattest.attendance.schemas import HistoryEntry
+from siteattest.compiled_query import CompiledQuery
 from siteattest.database import bind_ids
 from siteattest.submissions.models import Submission, build_audience
 from siteattest.submissions.schemas import SubmissionFlag
@@ -52,17 +54,19 @@ TOGGLE_STALE_FLAGS_QUERY = (
     )
     .returning(Submission.member_id, Submission.site_id, Submission.is_complete)
 )
-TOGGLE_BY_ID_QUERY = TOGGLE_STALE_FLAGS_QUERY.where(Submission.id == any_(bind_ids("ids")))
+TOGGLE_BY_ID_QUERY = CompiledQuery(
+    TOGGLE_STALE_FLAGS_QUERY.where(Submission.id == any_(bind_ids("ids")))
+)
 
 
-async def toggle_stale_flags(write: CompanyWrite, query: Executable, **parameters: object) -> None:
-    rows = await write.execute(query, {"new_revision": write.revision, **parameters})
-    for member_id, site_id, is_complete in rows.unique():
+def record_toggled_rows(write: CompanyWrite, rows: Iterable[Sequence[Any]]) -> None:
+    for member_id, site_id, is_complete in set(rows):
         write.record_change(Submission, build_audience(member_id, site_id, is_complete))
 
 
 async def flag_submissions_without_check_in(write: CompanyWrite, submission_ids: set[UUID]) -> None:
-    await toggle_stale_flags(write, TOGGLE_BY_ID_QUERY, ids=list(submission_ids))
+    parameters = {"new_revision": write.revision, "ids": list(submission_ids)}
+    record_toggled_rows(write, await write.execute(TOGGLE_BY_ID_QUERY, parameters))
 
 
 def get_earliest_in_at(check_in: CheckIn) -> datetime:
@@ -83,4 +87,6 @@ async def refresh_submission_flags(write: CompanyWrite, check_in_ids: set[UUID])
         & (Submission.received_at >= min(starts) - CLOCK_TOLERANCE)
         for member_id, starts in starts_by_member_id.items()
     ]
-    await toggle_stale_flags(write, TOGGLE_STALE_FLAGS_QUERY.where(or_(*conditions)))
+    query = TOGGLE_STALE_FLAGS_QUERY.where(or_(*conditions))
+    connection = await write.session.connection()
+    record_toggled_rows(write, await connection.execute(query, {"new_revision": write.revision}))

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Text, Uuid, bindparam, case, func, literal, select, update
 from sqlalchemy.orm import aliased
 
+from siteattest.compiled_query import CompiledQuery
 from siteattest.photos.models import Photo
 from siteattest.submissions.models import Submission, build_audience
 from siteattest.submissions.schemas import SubmissionFlag
@@ -33,7 +34,7 @@ HAS_REUSED_PHOTO = (
 
 # The task's earlier attempts take the revision too, which puts them in the next delta: an old
 # task enters a reviewer's cache only with this submission.
-COMPLETE_QUERY = (
+COMPLETE_QUERY = CompiledQuery(
     update(Submission)
     .where(
         Submission.task_id == bindparam("attempted_task_id"),
@@ -61,7 +62,7 @@ async def complete_submission(write: MemberWrite, submission_id: UUID, task_id: 
         "attempted_task_id": task_id,
         "new_revision": write.revision,
     }
-    site_id = (await write.execute(COMPLETE_QUERY, parameters)).all()[0].site_id
+    site_id = (await write.execute(COMPLETE_QUERY, parameters))[0]["site_id"]
     audience = build_audience(write.actor.member_id, site_id, is_complete=True)
     write.record_change(Submission, audience)
     write.queue_event("submission:new", audience, submission_id)

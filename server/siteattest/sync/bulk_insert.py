@@ -5,10 +5,10 @@ from dataclasses import MISSING, fields
 from functools import cache
 from typing import Any, ParamSpec, TypeVar
 
+from asyncpg import Connection
 from pydantic_core import to_json
 from sqlalchemy import ColumnDefault, inspect
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import Mapper
 
 from siteattest.database import Base
@@ -46,8 +46,7 @@ def get_column_defaults(model: type[Base]) -> dict[str, Any]:
     }
 
 
-async def copy_rows(connection: AsyncConnection, model: type[Base], rows: Sequence[Base]) -> None:
-    """`connection` must have executed a statement: only that begins its transaction."""
+async def copy_rows(connection: Connection, model: type[Base], rows: Sequence[Base]) -> None:
     defaults = get_column_defaults(model)
     json_names = [
         column.name for column in inspect(model).columns if isinstance(column.type, JSONB)
@@ -58,7 +57,6 @@ async def copy_rows(connection: AsyncConnection, model: type[Base], rows: Sequen
         for name in json_names:
             values[name] = to_json(values[name]).decode()
         records.append([values[name] for name in defaults])
-    asyncpg_connection: Any = (await connection.get_raw_connection()).driver_connection
-    await asyncpg_connection.copy_records_to_table(
+    await connection.copy_records_to_table(
         model.__tablename__, columns=list(defaults), records=records
     )

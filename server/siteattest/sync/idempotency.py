@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
+from siteattest.compiled_query import CompiledQuery
 from siteattest.database import bind_ids
 from siteattest.sync.models import AppliedOperation
 from siteattest.sync.write import MemberWrite
@@ -19,13 +20,13 @@ NEW_IDS = (
     .returning(AppliedOperation.operation_id)
     .cte()
 )
-SAVE_IDS_QUERY = select(ITEM_IDS).except_(select(NEW_IDS))
+SAVE_IDS_QUERY = CompiledQuery(select(ITEM_IDS).except_(select(NEW_IDS)))
 
 
 async def save_item_ids(write: MemberWrite, item_ids: list[UUID]) -> set[UUID]:
     """Return those of `item_ids` that an earlier push has saved, and therefore applied."""
     parameters = {"actor_id": write.actor.member_id, "item_ids": item_ids}
-    return set((await write.execute(SAVE_IDS_QUERY, parameters)).scalars())
+    return {row["id"] for row in await write.execute(SAVE_IDS_QUERY, parameters)}
 
 
 async def delete_item_ids(write: MemberWrite, item_ids: set[UUID]) -> None:

@@ -5,12 +5,14 @@ from datetime import date, timedelta
 from functools import lru_cache
 from itertools import dropwhile
 
-from sqlalchemy import Row, Select, Text, bindparam, cast, func, select, union_all, update
+from asyncpg import Record
+from sqlalchemy import Text, bindparam, cast, func, select, union_all, update
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from siteattest.auth.actor import Actor, build_placeholder_actor
 from siteattest.auth.models import AuthSession
 from siteattest.clock import get_now
+from siteattest.compiled_query import CompiledQuery, open_driver_connection
 from siteattest.members.models import Role
 from siteattest.resources import Resources
 from siteattest.sync.cursor import Cursor, Position
@@ -36,7 +38,7 @@ class Page:
 @lru_cache(maxsize=256)
 def build_page_query(
     table: SyncTable, role: Role, snapshot_date: date | None, is_resumed: bool
-) -> Select[str, int, str]:
+) -> CompiledQuery:
     """Select the rows as JSON, their count and their last id. Without a date, of a delta."""
     actor = build_placeholder_actor(role)
     if snapshot_date:
@@ -54,12 +56,13 @@ def build_page_query(
         .limit(bindparam("row_limit"))
         .subquery()
     )
-    return select(aggregate_json(page), func.count(), func.max(cast(page.c.id, Text).collate("C")))
+    last_id = func.max(cast(page.c.id, Text).collate("C"))
+    return CompiledQuery(select(aggregate_json(page), func.count(), last_id))
 
 
 async def read_tables(
     resources: Resources, tables: list[SyncTable], cursor: Cursor, actor: Actor, utc_date: date
-) -> dict[SyncTable, Row[str, int, str]]:
+) -> dict[SyncTable, Record]:
     position = cursor.position
     snapshot_date = utc_date if cursor.revision is None else None
     parameters = actor._asdict() | {
@@ -68,11 +71,11 @@ async def read_tables(
         "row_limit": PAGE_SIZE,
     }
     results_by_table = {}
-    async with resources.autocommit_engine.connect() as connection:
+    async with open_driver_connection(resources.engine) as connection:
         for table in tables:
             is_resumed = position is not None and position.table_name == table.name
             query = build_page_query(table, actor.role, snapshot_date, is_resumed)
-            results_by_table[table] = (await connection.execute(query, parameters)).one()
+            [results_by_table[table]] = await query.fetch_rows(connection, parameters)
     return results_by_table
 
 

@@ -1,8 +1,9 @@
 from functools import cache
 
-from sqlalchemy import Select, any_, bindparam
+from sqlalchemy import any_, bindparam
 
 from siteattest.auth.actor import build_placeholder_actor
+from siteattest.compiled_query import CompiledQuery
 from siteattest.database import CompanyModel, bind_ids
 from siteattest.errors import DomainError, ErrorBody, InvalidInputError
 from siteattest.members.models import Role
@@ -74,14 +75,15 @@ async def apply_items(write: MemberWrite, request: PushRequest) -> list[ItemResu
 
 
 @cache
-def build_pushed_rows_query(table: SyncTable, role: Role) -> Select[str]:
+def build_pushed_rows_query(table: SyncTable, role: Role) -> CompiledQuery:
     model = table.model
     actor = build_placeholder_actor(role)
     company_id = model.company_id if issubclass(model, CompanyModel) else model.id
     is_changed = (company_id == actor.company_id) & (model.revision == bindparam("revision"))
     is_pushed = is_changed | (model.id == any_(bind_ids("ids")))
     # IS TRUE keeps the planner from reading a site's whole history through the scope's indexes.
-    return select_rows_json(table, is_pushed, table.build_scope(actor).self_group().is_(True))
+    is_in_scope = table.build_scope(actor).self_group().is_(True)
+    return CompiledQuery(select_rows_json(table, is_pushed, is_in_scope))
 
 
 async def read_pushed_rows(write: MemberWrite, items: list[Item]) -> dict[str, str]:
@@ -99,5 +101,6 @@ async def read_pushed_rows(write: MemberWrite, items: list[Item]) -> dict[str, s
     for table in TABLES:
         if table.model in entity_models or table.model in write.changed_models:
             query = build_pushed_rows_query(table, write.actor.role)
-            json_by_table[table.name] = await write.connection.scalar(query, parameters) or "[]"
+            [[rows_json]] = await query.fetch_rows(write.connection, parameters)
+            json_by_table[table.name] = rows_json or "[]"
     return json_by_table

@@ -5,18 +5,19 @@ from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
+from asyncpg import Connection, Record
 from fastapi import BackgroundTasks
-from sqlalchemy import CursorResult, Executable, bindparam, event, inspect, update
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy import bindparam, event, inspect, update
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
 
 from siteattest.auth.actor import Actor, load_actor
 from siteattest.clock import get_now
 from siteattest.companies.models import Company
+from siteattest.compiled_query import CompiledQuery
 from siteattest.database import Audience, SyncedModel
 from siteattest.errors import NotFoundError
 from siteattest.realtime.events import Event, EventName, publish_events
@@ -37,7 +38,8 @@ NEXT_REVISION_QUERY = (
 @dataclass(kw_only=True)
 class CompanyWrite:
     session: AsyncSession
-    connection: AsyncConnection
+    # The driver's connection under `session`, in the same transaction.
+    connection: Connection
     settings: Settings
     company_id: UUID
     revision: int
@@ -67,12 +69,10 @@ class CompanyWrite:
         self.stamped_ids.add(row.id)
         self.record_change(type(row), row.get_audience())
 
-    async def execute(
-        self, query: Executable, parameters: Mapping[str, Any]
-    ) -> CursorResult[*tuple[Any, ...]]:
+    async def execute(self, query: CompiledQuery, parameters: Mapping[str, object]) -> list[Record]:
         """Faster than `session.execute`, but it neither returns nor refreshes model instances."""
         await self.session.flush()
-        return await self.connection.execute(query, parameters)
+        return await query.fetch_rows(self.connection, parameters)
 
     async def insert_rows(self, model: type[SyncedModel], rows: Sequence[SyncedModel]) -> None:
         """Faster than `session.add_all`, but a later change to one of `rows` is not saved."""
@@ -126,12 +126,13 @@ async def open_company_write(
         resources.create_session.begin() as session,
     ):
         connection = await session.connection()
+        # Not a `CompiledQuery`: SQLAlchemy sends BEGIN only with a statement that it executes.
         revision = await connection.scalar(NEXT_REVISION_QUERY, {"company_id": company_id})
         if revision is None:
             raise NotFoundError(f"company_id {company_id} does not exist")
         write = CompanyWrite(
             session=session,
-            connection=connection,
+            connection=(await connection.get_raw_connection()).driver_connection,
             settings=resources.settings,
             company_id=company_id,
             revision=revision,

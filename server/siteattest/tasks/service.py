@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, any_, bindparam, case, exists, update
 
+from siteattest.compiled_query import CompiledQuery
 from siteattest.database import Audience, bind_ids
 from siteattest.errors import DomainError
 from siteattest.members.models import Member
@@ -48,7 +49,7 @@ def build_submission_exists(status: SubmissionStatus) -> ColumnElement[bool]:
     )
 
 
-REFRESH_STATUSES_QUERY = (
+REFRESH_STATUSES_QUERY = CompiledQuery(
     update(Task)
     .where(Task.id == any_(bind_ids("task_ids")))
     .values(

@@ -1,6 +1,9 @@
 from contextlib import contextmanager
+from unittest.mock import patch
 
 from sqlalchemy import event
+
+from siteattest.compiled_query import CompiledQuery
 
 
 @contextmanager
@@ -12,9 +15,16 @@ def record_statements(resources):
     def record_statement(statement, **_context):
         statements.append(statement)
 
+    fetch_rows = CompiledQuery.fetch_rows
+
+    def record_compiled_query(query, *arguments):
+        statements.append(str(query.statement))
+        return fetch_rows(query, *arguments)
+
     event.listen(engine, "before_cursor_execute", record_statement, named=True)
     try:
-        yield statements
+        with patch.object(CompiledQuery, "fetch_rows", record_compiled_query):
+            yield statements
     finally:
         event.remove(engine, "before_cursor_execute", record_statement)
 
