@@ -4,10 +4,12 @@ from collections import defaultdict
 from collections.abc import Awaitable, Callable, Iterable
 from datetime import timedelta
 from functools import cache
+from itertools import chain
 from typing import TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, inspect, or_, select
+from sqlalchemy import ColumnElement, Select, any_, false, inspect, or_, select
+from sqlalchemy.orm import aliased
 
 from siteattest.database import CompanyModel, bind_ids
 from siteattest.errors import IdConflictError, NotFoundError
@@ -19,9 +21,24 @@ RowFilter = tuple[type[CompanyModel], ColumnElement[bool]]
 DeferredStep = Callable[[MemberWrite, set[UUID]], Awaitable[None]]
 
 
+def build_id_subquery(model: type[CompanyModel]) -> type[CompanyModel]:
+    query = select(model).where(model.id == any_(bind_ids(model.__tablename__)))
+    return aliased(model, query.subquery())
+
+
 @cache
-def select_by_ids(model: type[CompanyModel]) -> Select[CompanyModel]:
-    return select(model).where(model.id == any_(bind_ids("ids")))
+def select_by_ids(
+    models: frozenset[type[CompanyModel]],
+) -> Select[*tuple[CompanyModel | None, ...]]:
+    """Read several tables in one round trip. Each table's ids are a parameter with its name.
+
+    No row matches in the full joins, so a result row holds one instance and otherwise None.
+    """
+    first_entity, *other_entities = map(build_id_subquery, models)
+    query = select(first_entity, *other_entities).select_from(first_entity)
+    for entity in other_entities:
+        query = query.join(entity, false(), full=True)
+    return query
 
 
 class Batch:
@@ -40,9 +57,13 @@ class Batch:
             if (model, row_id) not in self._rows:
                 self._rows[model, row_id] = None
                 ids_by_model[model].append(row_id)
-        for model, row_ids in ids_by_model.items():
-            for row in await self.write.session.scalars(select_by_ids(model), {"ids": row_ids}):
-                self._rows[model, row.id] = row
+        if not ids_by_model:
+            return
+        parameters = {model.__tablename__: row_ids for model, row_ids in ids_by_model.items()}
+        query = select_by_ids(frozenset(ids_by_model))
+        result = await self.write.session.execute(query, parameters)
+        for row in filter(None, chain.from_iterable(result)):
+            self._rows[type(row), row.id] = row
 
     async def load_matching_rows(self, row_filters: Iterable[RowFilter]) -> None:
         conditions_by_model: dict[type[CompanyModel], list[ColumnElement[bool]]] = defaultdict(list)

@@ -92,14 +92,17 @@ async def read_pushed_rows(write: MemberWrite, items: list[Item]) -> dict[str, s
         return {}
     # The flush completes `changed_models`.
     await write.session.flush()
-    entity_models = {item.list_references()[0][0] for item in items if isinstance(item, Operation)}
+    unchanged_items = [item for item in items if item.entity_id not in write.stamped_ids]
+    models = write.changed_models | {
+        item.list_references()[0][0] for item in unchanged_items if isinstance(item, Operation)
+    }
     parameters = write.actor._asdict() | {
         "revision": write.revision,
-        "ids": [item.entity_id for item in items if item.entity_id not in write.stamped_ids],
+        "ids": [item.entity_id for item in unchanged_items],
     }
     json_by_table: dict[str, str] = {}
     for table in TABLES:
-        if table.model in entity_models or table.model in write.changed_models:
+        if table.model in models:
             query = build_pushed_rows_query(table, write.actor.role)
             [[rows_json]] = await query.fetch_rows(write.connection, parameters)
             json_by_table[table.name] = rows_json or "[]"
