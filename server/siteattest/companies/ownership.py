@@ -16,6 +16,7 @@ from siteattest.members.service import (
 )
 from siteattest.photos.storage import PhotoStorage
 from siteattest.sites.models import Site
+from siteattest.sync.idempotency import delete_company_item_ids
 from siteattest.sync.write import MemberWrite
 
 
@@ -40,6 +41,7 @@ async def delete_company_rows(write: MemberWrite) -> None:
     """The Owner's login goes too. The other logins remain and can join another company."""
     write.actor.require_role("owner")
     user = await get_user(write.session, write.actor)
+    await delete_company_item_ids(write)
     await write.session.execute(delete(Company).where(Company.id == write.company_id))
     await delete_user(write.session, user)
 

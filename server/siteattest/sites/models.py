@@ -1,4 +1,4 @@
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from siteattest.database import EditableModel
@@ -8,6 +8,8 @@ class Site(EditableModel, kw_only=True):
     __tablename__ = "sites"
     __table_args__ = (
         Index(None, "company_id", "revision"),
+        # The target of a task's foreign key.
+        UniqueConstraint("id", "company_id"),
         CheckConstraint("radius_m BETWEEN 50 AND 1000", name="radius_m"),
     )
 

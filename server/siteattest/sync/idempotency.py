@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from siteattest.compiled_query import CompiledQuery
 from siteattest.database import bind_ids
+from siteattest.members.models import Member
 from siteattest.sync.models import AppliedOperation
 from siteattest.sync.write import MemberWrite
 
@@ -35,4 +36,12 @@ async def delete_item_ids(write: MemberWrite, item_ids: set[UUID]) -> None:
             AppliedOperation.member_id == write.actor.member_id,
             AppliedOperation.operation_id.in_(item_ids),
         )
+    )
+
+
+async def delete_company_item_ids(write: MemberWrite) -> None:
+    """Call it before the company's members are deleted."""
+    member_ids = select(Member.id).where(Member.company_id == write.company_id)
+    await write.session.execute(
+        delete(AppliedOperation).where(AppliedOperation.member_id.in_(member_ids))
     )

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from siteattest.database import Base, build_foreign_key
+from siteattest.database import Base
 
 
 class AppliedOperation(Base, kw_only=True):
@@ -10,5 +10,6 @@ class AppliedOperation(Base, kw_only=True):
 
     __tablename__ = "applied_operations"
 
-    member_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"), primary_key=True)
+    # Not a foreign key, which a push would check per item. `delete_company_item_ids` cascades.
+    member_id: Mapped[UUID] = mapped_column(primary_key=True)
     operation_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -2,7 +2,7 @@ from datetime import date, datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, Text, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -27,9 +27,18 @@ class Task(EditableModel, kw_only=True):
             postgresql_where=text("series_id IS NOT NULL"),
         ),
         CheckConstraint("photos_required BETWEEN 1 AND 5", name="photos_required"),
+        # One check per inserted row covers both columns, and that the site is the company's.
+        ForeignKeyConstraint(
+            ["site_id", "company_id"],
+            ["sites.id", "sites.company_id"],
+            ondelete="CASCADE",
+            deferrable=True,
+            initially="DEFERRED",
+        ),
     )
 
-    site_id: Mapped[UUID] = mapped_column(build_foreign_key("sites.id"), index=True)
+    company_id: Mapped[UUID] = mapped_column(sort_order=-1)
+    site_id: Mapped[UUID] = mapped_column(index=True)
     title: Mapped[str]
     instructions: Mapped[str]
     assignee_id: Mapped[UUID] = mapped_column(build_foreign_key("members.id"))

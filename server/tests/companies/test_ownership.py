@@ -7,7 +7,10 @@ from siteattest.clock import get_now
 from siteattest.members.models import Member
 from siteattest.photos.storage import PhotoStorage
 from siteattest.submissions.models import Submission
+from siteattest.sync.models import AppliedOperation
+from siteattest.tasks.models import Task
 from tests.auth.helpers import get_outcome, post_invites, set_password
+from tests.support.phone import build_task_item
 
 
 async def post_transfer(actor, member):
@@ -60,6 +63,26 @@ async def test_deletion_removes_the_records_and_photo_files(factory, settings, t
 
     assert await factory.load(Submission, item["entityId"]) is None
     assert not PhotoStorage(settings.photo_directory, team.company.id).company_directory.exists()
+
+
+async def test_deletion_removes_only_the_companys_idempotency_keys(factory, team, other_team):
+    item, other_item = build_task_item(team), build_task_item(other_team)
+    await team.manager.push(item)
+    await other_team.manager.push(other_item)
+
+    await team.owner.post("/company/delete", {})
+
+    is_pushed = AppliedOperation.operation_id.in_([item["id"], other_item["id"]])
+    keys = await factory.load_all(AppliedOperation, is_pushed)
+    assert [key.member_id for key in keys] == [other_team.manager.id]
+
+
+async def test_deletion_removes_the_tasks(factory, team):
+    task = await factory.create_task(team)
+
+    await team.owner.post("/company/delete", {})
+
+    assert await factory.load(Task, task.id) is None
 
 
 async def test_deletion_ends_every_session_and_removes_only_the_owners_login(factory, team):

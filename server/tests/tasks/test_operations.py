@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy.exc import IntegrityError
 
 from siteattest.clock import get_now
 from siteattest.tasks.models import Task
@@ -81,3 +82,8 @@ async def test_manager_whose_offline_self_assignment_loses_can_submit(factory, t
     outcomes = await team.manager.push_outcomes(self_assignment, build_submission_item(task))
 
     assert outcomes == ["applied", "applied"]
+
+
+async def test_database_refuses_a_task_at_another_companys_site(factory, team, other_team):
+    with pytest.raises(IntegrityError, match="fk_tasks_site_id"):
+        await factory.create_task(team, site_id=other_team.site.id)
