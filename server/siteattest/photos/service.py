@@ -1,8 +1,9 @@
+import asyncio
+from functools import partial
 from hashlib import sha256
 from uuid import UUID
 
 from fastapi import BackgroundTasks
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import insert, select
 
 from siteattest.auth.actor import Actor
@@ -27,13 +28,16 @@ class ChecksumMismatchError(DomainError):
     status_code = 422
 
 
-def store_file(storage: PhotoStorage, upload: PhotoUpload) -> None:
-    content = upload.file.file.read()
+def validate_file(content: bytes, expected_digest: str) -> None:
     digest = sha256(content).hexdigest()
-    if digest != upload.sha256:
-        raise ChecksumMismatchError(f"sha256 is {upload.sha256}, but the file's is {digest}")
+    if digest != expected_digest:
+        raise ChecksumMismatchError(f"sha256 is {expected_digest}, but the file's is {digest}")
     validate_jpeg(content)
-    storage.save_original(digest, content)
+
+
+def store_file(storage: PhotoStorage, upload: PhotoUpload) -> None:
+    validate = partial(validate_file, expected_digest=upload.sha256)
+    storage.save_original(upload.sha256, upload.file.file.read(), validate)
 
 
 async def record_photo(write: MemberWrite, upload: PhotoUpload, target: UploadTarget) -> None:
@@ -61,7 +65,7 @@ async def receive_photo(
     async with open_driver_connection(resources.engine) as connection:
         target = await load_upload_target(connection, actor, upload)
     storage = PhotoStorage(resources.settings.photo_directory, actor.company_id)
-    await run_in_threadpool(store_file, storage, upload)
+    await asyncio.to_thread(store_file, storage, upload)
     async with open_member_write(resources, actor, background_tasks) as write:
         if not write.is_first_since(actor.head_revision):
             target = await load_upload_target(write.connection, write.actor, upload)
