@@ -5,6 +5,9 @@ from alembic import op
 revision = "0002"
 down_revision = "0001"
 
+# A running server's writes lock their company first. Any other order can deadlock with them.
+BLOCK_WRITES_SQL = "LOCK TABLE companies IN EXCLUSIVE MODE"
+
 
 def create_foreign_key(
     table: str, columns: list[str], referent_table: str, referent_columns: list[str]
@@ -22,6 +25,7 @@ def create_foreign_key(
 
 
 def upgrade() -> None:
+    op.execute(BLOCK_WRITES_SQL)
     op.drop_constraint(op.f("fk_applied_operations_member_id"), "applied_operations")
     op.drop_constraint(op.f("fk_tasks_company_id"), "tasks")
     op.drop_constraint(op.f("fk_tasks_site_id"), "tasks")
@@ -30,6 +34,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
+    op.execute(BLOCK_WRITES_SQL)
     op.drop_constraint(op.f("fk_tasks_site_id"), "tasks")
     op.drop_constraint(op.f("uq_sites_id_company_id"), "sites")
     create_foreign_key("tasks", ["site_id"], "sites", ["id"])
