@@ -56,8 +56,9 @@ def render_jpeg(path: Path, max_edge_px: int = MAX_EDGE_PX) -> bytes:
         # Pillow raises unrelated exception types for malformed EXIF tags. The pixels are intact.
         with suppress(Exception):
             ImageOps.exif_transpose(image, in_place=True)
-        upright_image = image.convert("RGB")
-    upright_image.info.clear()
-    output = BytesIO()
-    upright_image.save(output, "JPEG", quality=JPEG_QUALITY)
+        # `convert` would copy the pixels even if they are RGB already.
+        rgb_image = image if image.mode == "RGB" else image.convert("RGB")
+        rgb_image.info.clear()
+        output = BytesIO()
+        rgb_image.save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()

@@ -1,12 +1,11 @@
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Form, Response
-from fastapi.concurrency import run_in_threadpool
 
 from siteattest.auth.dependencies import CurrentActor, SessionActor
-from siteattest.photos.schemas import PhotoReceipt, PhotoUpload
-from siteattest.photos.service import get_visible_photo_digest, receive_photo
+from siteattest.photos.schemas import PhotoReceipt, PhotoSize, PhotoUpload
+from siteattest.photos.service import get_visible_photo_digest, read_photo, receive_photo
 from siteattest.photos.storage import PhotoStorage
 from siteattest.resources import CurrentResources
 
@@ -34,11 +33,10 @@ async def download_photo(
     photo_id: UUID,
     actor: CurrentActor,
     resources: CurrentResources,
-    size: Literal["full", "thumbnail"] = "full",
+    size: PhotoSize = "full",
 ) -> JpegResponse:
     digest = await get_visible_photo_digest(resources, actor, photo_id)
     storage = PhotoStorage(resources.settings.photo_directory, actor.company_id)
-    read_photo = storage.read_thumbnail if size == "thumbnail" else storage.read_full_size
     # The app keeps its own per-member cache; an HTTP cache would outlive sign-out.
-    content = await run_in_threadpool(read_photo, digest)
+    content = await read_photo(storage, digest, size)
     return JpegResponse(content, headers={"Cache-Control": "no-store"})

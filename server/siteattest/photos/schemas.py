@@ -1,9 +1,12 @@
+from typing import Literal
 from uuid import UUID
 
 from fastapi import UploadFile
 from pydantic import Field
 
 from siteattest.schemas import Instant, Schema
+
+PhotoSize = Literal["full", "thumbnail"]
 
 
 class PhotoUpload(Schema):

@@ -9,9 +9,10 @@ from sqlalchemy import insert, select
 from siteattest.auth.actor import Actor
 from siteattest.compiled_query import CompiledQuery, open_driver_connection
 from siteattest.errors import DomainError, NotFoundError
+from siteattest.executors import IMAGE_EXECUTOR, run_in_executor
 from siteattest.photos.images import validate_jpeg
 from siteattest.photos.models import Photo
-from siteattest.photos.schemas import PhotoUpload
+from siteattest.photos.schemas import PhotoSize, PhotoUpload
 from siteattest.photos.storage import PhotoStorage
 from siteattest.photos.upload_target import UploadTarget, load_upload_target
 from siteattest.resources import Resources
@@ -79,3 +80,8 @@ async def get_visible_photo_digest(resources: Resources, actor: Actor, photo_id:
     if digest is None:
         raise NotFoundError(f"photo_id {photo_id} does not exist")
     return digest
+
+
+async def read_photo(storage: PhotoStorage, digest: str, size: PhotoSize) -> bytes:
+    read_file = storage.read_thumbnail if size == "thumbnail" else storage.read_full_size
+    return await run_in_executor(IMAGE_EXECUTOR, read_file, digest)

@@ -1,14 +1,14 @@
-from typing import Literal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter
-from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import HTMLResponse
 
 from siteattest.auth.dependencies import CurrentActor, CurrentWrite, WriteEvenIfExpired
 from siteattest.errors import NotFoundError
 from siteattest.photos.router import JpegResponse
+from siteattest.photos.schemas import PhotoSize
+from siteattest.photos.service import read_photo
 from siteattest.photos.storage import PhotoStorage
 from siteattest.proof_links.page import PRIVACY_HEADERS, render_page
 from siteattest.proof_links.queries import find_proof_photo_digest, load_proof
@@ -69,7 +69,7 @@ async def download_proof_photo(
     token: str,
     photo_id: UUID,
     resources: CurrentResources,
-    size: Literal["full", "thumbnail"] = "full",
+    size: PhotoSize = "full",
 ) -> JpegResponse:
     # The connection returns to the pool before the image is rendered.
     async with resources.create_session() as session:
@@ -82,5 +82,4 @@ async def download_proof_photo(
     if digest is None:
         raise NotFoundError(f"photo_id {photo_id} does not exist")
     storage = PhotoStorage(resources.settings.photo_directory, link.company_id)
-    read_photo = storage.read_thumbnail if size == "thumbnail" else storage.read_full_size
-    return JpegResponse(await run_in_threadpool(read_photo, digest), headers=PRIVACY_HEADERS)
+    return JpegResponse(await read_photo(storage, digest, size), headers=PRIVACY_HEADERS)

@@ -24,14 +24,14 @@ async def former_member(team, staff):
 @pytest.fixture
 def before_hashing(monkeypatch):
     """Registers a coroutine function that runs before each hash."""
-    run_in_threadpool = passwords.run_in_threadpool
+    run_in_executor = passwords.run_in_executor
 
     def register_callback(callback):
         async def run_after_callback(*arguments):
             await callback()
-            return await run_in_threadpool(*arguments)
+            return await run_in_executor(*arguments)
 
-        monkeypatch.setattr(passwords, "run_in_threadpool", run_after_callback)
+        monkeypatch.setattr(passwords, "run_in_executor", run_after_callback)
 
     return register_callback
 
