@@ -1,4 +1,4 @@
-"""Threads for work that needs about 20 MB per call. Their number bounds a process's memory.
+"""Threads for work that can need 20 MB per call. Their number bounds a process's memory.
 
 A limit on the shared pool would not: the allocator keeps that memory for each thread that ran one.
 """
@@ -12,7 +12,9 @@ Arguments = TypeVarTuple("Arguments")
 ResultT = TypeVar("ResultT")
 
 PASSWORD_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password")
-IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="render")
+# Its own threads, so that an upload does not wait behind a page of thumbnails.
+VALIDATION_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="validation")
 
 
 async def run_in_executor(

@@ -1,5 +1,4 @@
 import asyncio
-from functools import partial
 from hashlib import sha256
 from uuid import UUID
 
@@ -9,7 +8,7 @@ from sqlalchemy import insert, select
 from siteattest.auth.actor import Actor
 from siteattest.compiled_query import CompiledQuery, open_driver_connection
 from siteattest.errors import DomainError, NotFoundError
-from siteattest.executors import IMAGE_EXECUTOR, run_in_executor
+from siteattest.executors import RENDER_EXECUTOR, VALIDATION_EXECUTOR, run_in_executor
 from siteattest.photos.images import validate_jpeg
 from siteattest.photos.models import Photo
 from siteattest.photos.schemas import PhotoSize, PhotoUpload
@@ -37,8 +36,9 @@ def validate_file(content: bytes, expected_digest: str) -> None:
 
 
 def store_file(storage: PhotoStorage, upload: PhotoUpload) -> None:
-    validate = partial(validate_file, expected_digest=upload.sha256)
-    storage.save_original(upload.sha256, upload.file.file.read(), validate)
+    content = upload.file.file.read()
+    validation = VALIDATION_EXECUTOR.submit(validate_file, content, upload.sha256)
+    storage.save_original(upload.sha256, content, validation)
 
 
 async def record_photo(write: MemberWrite, upload: PhotoUpload, target: UploadTarget) -> None:
@@ -84,4 +84,4 @@ async def get_visible_photo_digest(resources: Resources, actor: Actor, photo_id:
 
 async def read_photo(storage: PhotoStorage, digest: str, size: PhotoSize) -> bytes:
     read_file = storage.read_thumbnail if size == "thumbnail" else storage.read_full_size
-    return await run_in_executor(IMAGE_EXECUTOR, read_file, digest)
+    return await run_in_executor(RENDER_EXECUTOR, read_file, digest)

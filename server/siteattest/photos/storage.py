@@ -1,8 +1,7 @@
 """Photo files, named by company and digest. These methods block: call them in a thread."""
 
 import os
-from collections.abc import Callable
-from concurrent.futures import ThreadPoolExecutor
+from concurrent.futures import Future
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -10,8 +9,6 @@ from uuid import UUID, uuid4
 from siteattest.photos.images import render_jpeg
 
 THUMBNAIL_EDGE_PX = 480
-
-Validator = Callable[[bytes], None]
 
 
 def sync_directory(path: Path) -> None:
@@ -30,21 +27,20 @@ def create_directory(path: Path) -> None:
         sync_directory(path.parent)
 
 
-def write_file_durably(path: Path, content: bytes, validate: Validator | None = None) -> None:
+def write_file_durably(path: Path, content: bytes, validation: Future[None] | None = None) -> None:
     """The phone deletes its copy after our response, so the file must survive a power loss.
 
-    `validate` runs while the disk is busy with the write. If it raises, `path` is left as it was.
+    `validation` runs during the write. If it raises, `path` is left as it was.
     """
     create_directory(path.parent)
     temporary_path = path.with_name(f"{uuid4()}.tmp")
     try:
-        with temporary_path.open("wb") as file, ThreadPoolExecutor(1) as executor:
+        with temporary_path.open("wb") as file:
             file.write(content)
             file.flush()
-            fsync = executor.submit(os.fsync, file.fileno())
-            if validate:
-                validate(content)
-            fsync.result()
+            os.fsync(file.fileno())
+        if validation:
+            validation.result()
         temporary_path.replace(path)
     except Exception:
         temporary_path.unlink(missing_ok=True)
@@ -64,8 +60,10 @@ class PhotoStorage:
     def get_original_path(self, sha256: str) -> Path:
         return self.company_directory / sha256[:2] / f"{sha256}.jpg"
 
-    def save_original(self, sha256: str, content: bytes, validate: Validator | None = None) -> None:
-        write_file_durably(self.get_original_path(sha256), content, validate)
+    def save_original(
+        self, sha256: str, content: bytes, validation: Future[None] | None = None
+    ) -> None:
+        write_file_durably(self.get_original_path(sha256), content, validation)
 
     def read_full_size(self, sha256: str) -> bytes:
         return render_jpeg(self.get_original_path(sha256))
