@@ -1,5 +1,5 @@
 import asyncio
-from contextlib import aclosing, suppress
+from contextlib import aclosing
 
 import pytest
 from sqlalchemy import Float, Text, bindparam, func, select, update
@@ -48,7 +48,7 @@ async def test_connection_is_usable_after_a_cancelled_query(engine):
     process_id = await fetch_value(engine, PROCESS_ID_QUERY)
     sleep_query = CompiledQuery(select(func.pg_sleep(bindparam("seconds", type_=Float))))
 
-    with suppress(TimeoutError):
+    with pytest.raises(TimeoutError):
         await asyncio.wait_for(fetch_value(engine, sleep_query, seconds=60), 0.05)
 
     assert await fetch_value(engine, PROCESS_ID_QUERY) == process_id
